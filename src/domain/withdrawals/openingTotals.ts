@@ -1,0 +1,92 @@
+import { type LedgerChange, Refusal } from '../change';
+import { type DateSpan, plusDays, yearOf, yearSpan } from '../dates';
+import type { CalendarDate, Ledger, Money, Withdrawal } from '../model';
+import { findWithdrawal, withEntry, withoutEntry } from './collection';
+import { withdrawalsIn } from './totals';
+
+/** To be asked: how much of this opening total was taken on or after `since`? */
+export interface OpeningQuestion {
+  entry: Withdrawal;
+  since: CalendarDate;
+}
+
+export interface PeriodEntries {
+  /** Oldest first. An opening total that the period splits has only the part that falls inside. */
+  entries: Withdrawal[];
+  /** Opening totals that are left out of `entries` until the user has answered. */
+  questions: OpeningQuestion[];
+}
+
+/** On 1 January nothing can have been taken before today. */
+export function canHaveOpeningTotal(today: CalendarDate): boolean {
+  return today > yearSpan(yearOf(today)).from;
+}
+
+/** The days that an opening total covers. */
+export function openingSpan(entry: Withdrawal): DateSpan {
+  return { from: yearSpan(yearOf(entry.date)).from, to: entry.date };
+}
+
+export function addOpeningTotal(accountId: string, amount: Money): LedgerChange {
+  return (ledger, { today, now, newId }) => {
+    if (amount === 0) return ledger;
+    return withEntry(ledger, {
+      id: newId(),
+      accountId,
+      amount,
+      date: plusDays(today, -1),
+      taxWithheld: 0,
+      movedToAccountId: null,
+      note: null,
+      debited: false,
+      credited: false,
+      opening: { takenSince: {} },
+      createdAt: now,
+      updatedAt: now,
+    });
+  };
+}
+
+/** The withdrawals of a period, such as a tax year, that may start or end part-way through an opening total. */
+export function entriesInPeriod(ledger: Ledger, period: DateSpan): PeriodEntries {
+  const entries: Withdrawal[] = [];
+  const questions: OpeningQuestion[] = [];
+  const dayAfter = plusDays(period.to, 1);
+
+  for (const entry of withdrawalsIn(ledger, { from: period.from, to: yearSpan(yearOf(period.to)).to })) {
+    if (entry.opening === null) {
+      if (entry.date <= period.to) entries.push(entry);
+      continue;
+    }
+    const sinceStart = takenSince(entry, period.from);
+    const afterEnd = takenSince(entry, dayAfter);
+    if (sinceStart === undefined) questions.push({ entry, since: period.from });
+    else if (afterEnd === undefined) questions.push({ entry, since: dayAfter });
+    else if (sinceStart > afterEnd) {
+      const date = entry.date < period.to ? entry.date : period.to;
+      entries.push({ ...entry, amount: sinceStart - afterEnd, date });
+    }
+  }
+  return { entries, questions };
+}
+
+export function splitOpeningTotal(id: string, since: CalendarDate, amount: Money): LedgerChange {
+  return (ledger, { now }) => {
+    const entry = findWithdrawal(ledger, id);
+    if (!entry?.opening) throw new Refusal('That total is no longer in your records.');
+    if (amount < 0 || amount > entry.amount) throw new Refusal('A part cannot be more than the whole total.');
+
+    // Less was taken since a later day; an earlier answer that says otherwise is asked again.
+    const agreeing = Object.entries(entry.opening.takenSince).filter(([day, taken]) =>
+      day < since ? taken >= amount : taken <= amount,
+    );
+    const opening = { takenSince: { ...Object.fromEntries(agreeing), [since]: amount } };
+    return withEntry(withoutEntry(ledger, entry), { ...entry, opening, updatedAt: now });
+  };
+}
+
+function takenSince(entry: Withdrawal, day: CalendarDate): Money | undefined {
+  const covered = openingSpan(entry);
+  if (day <= covered.from) return entry.amount;
+  return day > covered.to ? 0 : entry.opening?.takenSince[day];
+}

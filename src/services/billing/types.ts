@@ -1,0 +1,38 @@
+import type { Instant } from '@/domain/model';
+
+export type ProductId = 'yearly' | 'monthly' | 'lifetime';
+
+export interface Product {
+  id: ProductId;
+  /** As the store writes it. */
+  price: string;
+  /** Such as "7-day free trial"; null when this user is not eligible for one. */
+  trialLabel: string | null;
+}
+
+export interface Entitlement {
+  isPro: boolean;
+  /** Google Play does not say which of the two plans a restored subscription is. */
+  productId: ProductId | 'subscription' | null;
+  expiresAt: Instant | null;
+  checkedAt: Instant;
+}
+
+export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'refused' | 'unverified';
+
+export const STORE_UNREACHABLE = "Can't reach the store, try again";
+
+/** `getProducts`, `purchase` and `restore` reject with STORE_UNREACHABLE and change nothing. */
+export interface Billing {
+  getProducts(): Promise<Product[]>;
+  purchase(productId: ProductId): Promise<Entitlement & { outcome: PurchaseOutcome }>;
+  restore(): Promise<Entitlement>;
+  /** The cached entitlement as it stands now, without asking the store. Never rejects. */
+  getEntitlement(): Promise<Entitlement>;
+  /** Asks the store without any prompt, and falls back on the cache. Never rejects. */
+  refresh(): Promise<Entitlement>;
+  /** Calls back whenever the entitlement changes, whatever changed it. */
+  onChange(listener: (entitlement: Entitlement) => void): () => void;
+  /** The store's page for changing or cancelling a subscription. */
+  manageUrl: string;
+}
