@@ -1,0 +1,100 @@
+import { requireAccount } from '../accounts';
+import { type LedgerChange, Refusal, withPlan } from '../change';
+import { isCalendarDate } from '../dates';
+import type { CalendarDate, Ledger, Payment, Withdrawal } from '../model';
+import {
+  type BalanceAnswer,
+  type BalanceEffect,
+  balanceEffects,
+  mayAlreadyReflect,
+  type Posting,
+  withBalances,
+} from './balanceEffects';
+import { findWithdrawal, withEntry, withoutEntry } from './collection';
+
+/** A form picks its id when it opens, so saving it twice makes one entry. */
+export interface WithdrawalDraft extends Payment {
+  id: string;
+  date: CalendarDate;
+}
+
+export const TAX_ABOVE_AMOUNT = 'The tax is part of the amount, so it cannot be more than the amount.';
+
+export function paymentOf({ accountId, amount, taxWithheld, movedToAccountId, note }: Payment): Payment {
+  return { accountId, amount, taxWithheld, movedToAccountId, note };
+}
+
+export function requireValidPayment(ledger: Ledger, payment: Payment): void {
+  requireAccount(ledger, payment.accountId);
+  if (payment.movedToAccountId !== null) requireAccount(ledger, payment.movedToAccountId);
+  if (payment.amount <= 0) throw new Refusal('The amount must be more than zero.');
+  if (payment.taxWithheld > payment.amount) throw new Refusal(TAX_ABOVE_AMOUNT);
+  if (payment.movedToAccountId === payment.accountId)
+    throw new Refusal('Choose a different account to move it to.');
+}
+
+/** The balances to ask about before saving this draft or, with no draft, deleting the entry. */
+export function balancesInDoubt(
+  ledger: Ledger,
+  today: CalendarDate,
+  id: string,
+  draft?: WithdrawalDraft,
+): BalanceEffect[] {
+  const before = findWithdrawal(ledger, id);
+  const after = draft && postingFor(draft, before, () => true);
+  return balanceEffects(ledger, before, after).filter(({ account }) =>
+    mayAlreadyReflect(account, today, before, after),
+  );
+}
+
+/** Adds the entry, or edits the one that has its id. */
+export function saveWithdrawal(draft: WithdrawalDraft, answer: BalanceAnswer = 'change'): LedgerChange {
+  return (ledger, moment) => {
+    requireValidPayment(ledger, draft);
+    if (!isCalendarDate(draft.date)) throw new Refusal('Choose a date from 1900 to 2199.');
+    return replaceEntry(draft.id, draft, answer)(ledger, moment);
+  };
+}
+
+export function deleteWithdrawal(id: string, answer: BalanceAnswer = 'change'): LedgerChange {
+  return replaceEntry(id, undefined, answer);
+}
+
+function replaceEntry(id: string, draft: WithdrawalDraft | undefined, answer: BalanceAnswer): LedgerChange {
+  return (ledger, { today, now }) => {
+    const before = findWithdrawal(ledger, id);
+    const movesBalance = (accountId: string): boolean =>
+      answer === 'change' || !mayAlreadyReflect(requireAccount(ledger, accountId), today, before, draft);
+    const after = draft && postingFor(draft, before, movesBalance);
+
+    const effects = balanceEffects(ledger, before, after).filter(({ account }) => movesBalance(account.id));
+    const settled = withBalances(before ? withoutEntry(ledger, before) : ledger, effects, now);
+    if (!after) return settled;
+
+    const saved = withEntry(settled, { ...after, createdAt: before?.createdAt ?? now, updatedAt: now });
+    return before ? saved : withPlan(saved, { lastAccountId: after.accountId });
+  };
+}
+
+/** A side that stays on its account keeps its history; one that is new to an account may move its balance. */
+function postingFor(
+  draft: WithdrawalDraft,
+  before: Withdrawal | undefined,
+  movesBalance: (accountId: string) => boolean,
+): Posting {
+  const entry = { id: draft.id, date: draft.date, ...paymentOf(draft) };
+  if (before?.opening) {
+    const isSameTotal = draft.amount === before.amount && draft.date === before.date;
+    const opening = isSameTotal ? before.opening : { takenSince: {} };
+    return { ...entry, taxWithheld: 0, movedToAccountId: null, debited: false, credited: false, opening };
+  }
+  const { accountId, movedToAccountId } = draft;
+  return {
+    ...entry,
+    debited: before?.accountId === accountId ? before.debited : movesBalance(accountId),
+    credited:
+      movedToAccountId !== null &&
+      (before?.movedToAccountId === movedToAccountId ? before.credited : movesBalance(movedToAccountId)),
+    opening: null,
+  };
+}
