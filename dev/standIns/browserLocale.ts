@@ -1,5 +1,4 @@
-import { codes } from 'currency-codes';
-
+import { CURRENCIES } from '@/domain/money/currencies';
 import type { PhoneLocale } from '@/services/types';
 
 const EURO_REGIONS = 'AD AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MC ME MT NL PT SI SK SM VA'.split(
@@ -9,7 +8,7 @@ const EURO_REGIONS = 'AD AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MC ME M
 /** A national currency's ISO 4217 code starts with its country's code. */
 function currencyOf(region: string): string | null {
   if (EURO_REGIONS.includes(region)) return 'EUR';
-  return codes().find((code) => code.startsWith(region)) ?? null;
+  return CURRENCIES.find(({ code }) => code.startsWith(region))?.code ?? null;
 }
 
 export function browserLocale(): PhoneLocale {
