@@ -5,7 +5,7 @@ import type { LaunchOptions } from '@playwright/test';
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const folders = (process.env.PATH ?? '').split(delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
   const onPath = COMMANDS.flatMap((command) => folders.map((folder) => join(folder, command)));
   const found = process.env.CHROMIUM_PATH || onPath.find((path) => existsSync(path));
   if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
