@@ -4,6 +4,7 @@ import { createEntitlementCache } from '@/services/billing/entitlementCache';
 import { type Billing, type Entitlement, STORE_UNREACHABLE } from '@/services/billing/types';
 import type { Clock } from '@/services/types';
 
+import { createSwitchboard } from '../standIns/switchboard';
 import {
   type BillingSwitches,
   holdingAt,
@@ -27,35 +28,30 @@ export interface LocalBilling extends Billing {
 /** Billing against a pretend store, whose record and switches last across launches. */
 export function createLocalBilling(storage: KeyValueStorage, clock: Pick<Clock, 'now'>): LocalBilling {
   const cache = createEntitlementCache(storage, clock);
-  const watchers = new Set<() => void>();
-  let record = NEW_CUSTOMER;
-
-  function show(next: StoreRecord): void {
-    record = next;
-    watchers.forEach((watcher) => watcher());
-  }
+  const record = createSwitchboard(NEW_CUSTOMER);
+  const switches = (): BillingSwitches => record.get().switches;
 
   // A real store works whatever the state of the phone's storage, so this one carries on in memory.
   const ignore = (): void => undefined;
   const loaded = storage
     .getItem(STORE_KEY)
-    .then((text) => show({ ...NEW_CUSTOMER, ...JSON.parse(text ?? '{}') }))
+    .then((text) => record.set(JSON.parse(text ?? '{}')))
     .catch(ignore);
 
   function keep(next: StoreRecord): Promise<void> {
-    show(next);
+    record.set(next);
     return storage.setItem(STORE_KEY, JSON.stringify(next)).catch(ignore);
   }
 
   async function connect(): Promise<void> {
     await loaded;
-    if (record.switches.offline) throw new Error(STORE_UNREACHABLE);
+    if (switches().offline) throw new Error(STORE_UNREACHABLE);
   }
 
-  const tellApp = (): Promise<Entitlement> => cache.update(() => holdingAt(clock.now(), record));
+  const tellApp = (): Promise<Entitlement> => cache.update(() => holdingAt(clock.now(), record.get()));
 
   return {
-    getProducts: () => connect().then(() => productsFor(record)),
+    getProducts: () => connect().then(() => productsFor(record.get())),
     restore: () => connect().then(tellApp),
     refresh: () => connect().then(tellApp, cache.read),
     getEntitlement: cache.read,
@@ -64,28 +60,25 @@ export function createLocalBilling(storage: KeyValueStorage, clock: Pick<Clock, 
 
     async purchase(productId) {
       await connect();
-      if (record.switches.refusing) return { ...(await cache.read()), outcome: 'refused' };
-      if (record.switches.pending) {
-        await keep({ ...record, awaitingApproval: productId });
+      if (switches().refusing) return { ...(await cache.read()), outcome: 'refused' };
+      if (switches().pending) {
+        await keep({ ...record.get(), awaitingApproval: productId });
         return { ...(await cache.read()), outcome: 'pending' };
       }
-      await keep(sell(record, productId, clock.now()));
+      await keep(sell(record.get(), productId, clock.now()));
       return { ...(await tellApp()), outcome: 'purchased' };
     },
 
     switches: {
-      get: () => record.switches,
+      get: switches,
       async set(changes) {
         await loaded;
-        const next = { ...record, switches: { ...record.switches, ...changes } };
+        const next = { ...record.get(), switches: { ...switches(), ...changes } };
         const approved = next.switches.pending ? null : next.awaitingApproval;
         await keep(approved ? sell(next, approved, clock.now()) : next);
-        if (changes.expired || !record.switches.offline) await tellApp();
+        if (changes.expired || !switches().offline) await tellApp();
       },
-      subscribe(watcher) {
-        watchers.add(watcher);
-        return () => void watchers.delete(watcher);
-      },
+      subscribe: record.subscribe,
     },
   };
 }

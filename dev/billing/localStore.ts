@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 
 import { type Holding, NOTHING_HELD } from '@/services/billing/entitlementCache';
-import type { Product, ProductId } from '@/services/billing/types';
+import type { Product, ProductId, SubscriptionPlan } from '@/services/billing/types';
 
 export interface BillingSwitches {
   offline: boolean;
@@ -15,7 +15,7 @@ export interface BillingSwitches {
 export interface StoreRecord {
   switches: BillingSwitches;
   ownsLifetime: boolean;
-  subscription: { plan: 'yearly' | 'monthly'; firstRenewal: string } | null;
+  subscription: { plan: SubscriptionPlan; firstRenewal: string } | null;
   hasSubscribed: boolean;
   awaitingApproval: ProductId | null;
 }

@@ -29,6 +29,7 @@ export const NOTHING_HELD: Holding = { isPro: false, productId: null, expiresAt:
 export interface EntitlementCache {
   /** The entitlement as it stands now. Never rejects. */
   read(): Promise<Entitlement>;
+  held(): Promise<Holding>;
   /** Returning the holding that was passed in leaves the cache as it is. */
   update(change: (held: Holding) => Holding): Promise<Entitlement>;
   onChange(listener: (entitlement: Entitlement) => void): () => void;
@@ -110,6 +111,7 @@ export function createEntitlementCache(
 
   return {
     read: () => update((held) => held),
+    held: () => load().then(() => cached ?? NOTHING_HELD),
     update,
     onChange(listener) {
       listeners.add(listener);

@@ -1,18 +1,19 @@
+import { addYears } from 'date-fns/addYears';
 import { millisecondsInDay } from 'date-fns/constants';
+import { differenceInYears } from 'date-fns/differenceInYears';
 
 import type { StorePurchase } from '../../../modules/store-billing/types';
 import { type Catalog, PRODUCT_IDS } from './catalog';
 import { type Holding, NOTHING_HELD } from './entitlementCache';
-import type { ProductId, PurchaseOutcome } from './types';
+import type { PurchaseOutcome, SubscriptionPlan } from './types';
 
-/** Google Play gives no expiry date, so each answer given online is trusted for the shortest plan's length. */
-const PLAY_LEASE = 31 * millisecondsInDay;
+const LONGEST_MONTH = 31 * millisecondsInDay;
 
 interface Reading {
   catalog: Catalog;
   held: Holding;
   /** The plans that were chosen on the paywall, by purchase token. */
-  chosenPlans: ReadonlyMap<string, ProductId>;
+  chosenPlans: ReadonlyMap<string, SubscriptionPlan>;
   isOnline: boolean;
   now: number;
 }
@@ -31,22 +32,43 @@ export function outcomeOf(purchases: StorePurchase[], now: number): PurchaseOutc
   return purchases.some(({ state }) => state === 'unverified') ? 'unverified' : 'refused';
 }
 
-function expiryOf(purchase: StorePurchase, { held, isOnline, now }: Reading): number {
+/** Google Play gives no expiry date. Its word holds for a month, or until a yearly plan is due to renew. */
+function leaseEnd(
+  { purchasedAt, willRenew }: StorePurchase,
+  plan: Holding['productId'],
+  now: number,
+): number {
+  const anniversary = addYears(purchasedAt, differenceInYears(now, purchasedAt) + 1).getTime();
+  return Math.max(now + LONGEST_MONTH, plan === 'yearly' && willRenew ? anniversary : 0);
+}
+
+function expiryOf(
+  purchase: StorePurchase,
+  plan: Holding['productId'],
+  { held, isOnline, now }: Reading,
+): number {
   // A subscription that is still listed after its date is in a grace period, even if that has no known end.
   if (purchase.expiresAt !== undefined) return Math.max(paidUntil(purchase), isOnline ? now : 0);
+  // Offline, Play repeats its last answer, which must not lengthen the lease.
   const lease = held.token === purchase.token ? held.expiresAt : null;
-  return lease && !isOnline ? Date.parse(lease) : now + PLAY_LEASE;
+  return lease && !isOnline ? Date.parse(lease) : leaseEnd(purchase, plan, now);
+}
+
+function planOf(
+  { productId, token }: StorePurchase,
+  { catalog, chosenPlans, held }: Reading,
+): Holding['productId'] {
+  const plans = PRODUCT_IDS.filter((id) => catalog.listings[id].productId === productId);
+  if (plans.length <= 1) return plans[0] ?? null;
+  return chosenPlans.get(token) ?? (held.token === token ? held.productId : 'subscription');
 }
 
 function toHolding(purchase: StorePurchase, reading: Reading): Holding {
-  const { catalog, chosenPlans, held } = reading;
-  const { token } = purchase;
-  const [plan, otherPlan] = PRODUCT_IDS.filter((id) => catalog.listings[id].productId === purchase.productId);
-  if (!plan) return NOTHING_HELD;
-  if (plan === 'lifetime') return { isPro: true, productId: plan, expiresAt: null };
-  const remembered = chosenPlans.get(token) ?? (held.token === token ? held.productId : 'subscription');
-  const expiresAt = new Date(expiryOf(purchase, reading)).toISOString();
-  return { isPro: true, productId: otherPlan ? remembered : plan, expiresAt, token };
+  const productId = planOf(purchase, reading);
+  if (!productId) return NOTHING_HELD;
+  if (productId === 'lifetime') return { isPro: true, productId, expiresAt: null };
+  const expiresAt = new Date(expiryOf(purchase, productId, reading)).toISOString();
+  return { isPro: true, productId, expiresAt, token: purchase.token };
 }
 
 function endOf({ isPro, productId, expiresAt }: Holding): number {
@@ -54,9 +76,9 @@ function endOf({ isPro, productId, expiresAt }: Holding): number {
   return productId === 'lifetime' ? Infinity : new Date(expiresAt ?? 0).getTime();
 }
 
-/** The holding that lasts longer, or the newer one if they end together. */
-export function longerOf(older: Holding, newer: Holding): Holding {
-  return newer.isPro && endOf(newer) >= endOf(older) ? newer : older;
+/** The holding that lasts longer, or the second if they end together. */
+export function longerOf(first: Holding, second: Holding): Holding {
+  return endOf(second) >= endOf(first) ? second : first;
 }
 
 /** What these purchases add up to. Lifetime wins over any subscription. */

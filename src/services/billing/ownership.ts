@@ -3,9 +3,9 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { NativeStore, StorePurchase } from '../../../modules/store-billing/types';
 import type { Clock } from '../types';
 import { type Catalog, fetchOffers } from './catalog';
-import type { EntitlementCache } from './entitlementCache';
+import type { EntitlementCache, Holding } from './entitlementCache';
 import { grantsPro, holdingFrom, longerOf } from './holdings';
-import { type ProductId, STORE_UNREACHABLE } from './types';
+import { type ProductId, STORE_UNREACHABLE, type SubscriptionPlan } from './types';
 
 /** How long the store's list may lag behind a purchase that it has just announced. */
 const LIST_LAG = millisecondsInMinute;
@@ -33,27 +33,14 @@ export function createOwnership({
   clock,
   isOnline,
 }: OwnershipDependencies): Ownership {
-  const chosenPlans = new Map<string, ProductId>();
+  const chosenPlans = new Map<string, SubscriptionPlan>();
   const now = (): number => clock.now().getTime();
   const announced = new Map<string, { purchase: StorePurchase; at: number }>();
   let turns = 0;
   let lastAppliedTurn = 0;
 
-  async function apply(
-    purchases: StorePurchase[],
-    answer: { isOnline: boolean; isComplete: boolean },
-  ): Promise<void> {
-    await cache.update((held) => {
-      const found = holdingFrom(purchases, {
-        catalog,
-        held,
-        chosenPlans,
-        isOnline: answer.isOnline,
-        now: now(),
-      });
-      return answer.isComplete ? found : longerOf(held, found);
-    });
-  }
+  const addUp = (purchases: StorePurchase[], held: Holding, online: boolean): Holding =>
+    holdingFrom(purchases, { catalog, held, chosenPlans, isOnline: online, now: now() });
 
   /** Google Play refunds what is not acknowledged in three days, so each check tries again. */
   async function finish(purchases: StorePurchase[]): Promise<void> {
@@ -63,9 +50,16 @@ export function createOwnership({
     await Promise.allSettled(due.map(({ token }) => store.finish(token)));
   }
 
-  /** A phone on Wi-Fi that leads nowhere says it is online, so prices are the proof of contact. */
-  async function isInContact(): Promise<boolean> {
-    return (await isOnline()) && (await fetchOffers(store, catalog)).offers.length > 0;
+  /** Whether a list that was given online can be taken as all that the user holds. */
+  async function isComplete(purchases: StorePurchase[]): Promise<boolean> {
+    const held = await cache.held();
+    const found = addUp(purchases, held, true);
+    const isLoss =
+      held.productId === 'lifetime' ? found.productId !== 'lifetime' : held.isPro && !found.isPro;
+    if (!isLoss) return true;
+    if (purchases.some(({ state, isCurrent }) => isCurrent && state === 'unverified')) return false;
+    // A phone on Wi-Fi that leads nowhere says it is online, so prices are the proof of contact.
+    return (await fetchOffers(store, catalog)).offers.length > 0;
   }
 
   /** Purchases announced a moment ago that the list has yet to show. */
@@ -81,28 +75,32 @@ export function createOwnership({
     async receive(purchases, chosenPlan) {
       for (const purchase of purchases) {
         announced.set(purchase.token, { purchase, at: now() });
-        if (chosenPlan) chosenPlans.set(purchase.token, chosenPlan);
+        if (chosenPlan && chosenPlan !== 'lifetime') chosenPlans.set(purchase.token, chosenPlan);
       }
       if (purchases.some((purchase) => grantsPro(purchase, now()))) {
         lastAppliedTurn = ++turns;
-        await apply(purchases, { isOnline: true, isComplete: false });
+        await cache.update((held) => {
+          const found = addUp(purchases, held, true);
+          return found.isPro && held.productId !== 'lifetime' ? found : held;
+        });
       }
       await finish(purchases);
     },
 
     async check() {
-      const wasInContact = await isInContact().catch(() => false);
+      const wasOnline = await isOnline();
       const turn = ++turns;
       const { status, purchases } = await store.getPurchases();
       if (status !== 'ok') throw new Error(STORE_UNREACHABLE);
-      const stayedOnline = wasInContact && (await isOnline());
+      const known = [...purchases, ...missingFrom(purchases)];
+      const stayedOnline = wasOnline && (await isOnline());
+      const isSure = stayedOnline && (await isComplete(known));
       // A list that was asked for before a purchase, or before a newer list, is out of date.
       if (turn > lastAppliedTurn) {
         lastAppliedTurn = turn;
-        const isInDoubt = purchases.some(({ state, isCurrent }) => isCurrent && state === 'unverified');
-        await apply([...purchases, ...missingFrom(purchases)], {
-          isOnline: stayedOnline,
-          isComplete: stayedOnline && !isInDoubt,
+        await cache.update((held) => {
+          const found = addUp(known, held, stayedOnline);
+          return isSure ? found : longerOf(found, held);
         });
       }
       await finish(purchases);

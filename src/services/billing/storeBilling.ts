@@ -65,14 +65,15 @@ export function createStoreBilling({
 
     const answer = await store.purchase(offer.productId, offer.basePlanId ?? null, offer.offerId ?? null);
     if (answer.status === 'unreachable') return unreachable();
-    if (answer.status === 'alreadyOwned') {
-      const owned = (await ownership.check()).filter((purchase) => purchase.productId === offer.productId);
-      return outcomeOf(owned, clock.now().getTime());
-    }
-    if (answer.status !== 'ok') return answer.status;
+    if (answer.status !== 'ok' && answer.status !== 'alreadyOwned') return answer.status;
 
     await ownership.receive(answer.purchases, productId);
     const outcome = outcomeOf(answer.purchases, clock.now().getTime());
+    // The store raised no objection but handed over nothing in force, so its list has the last word.
+    if (outcome === 'refused') {
+      const owned = (await ownership.check()).filter((purchase) => purchase.productId === offer.productId);
+      return outcomeOf(owned, clock.now().getTime());
+    }
     // Only the full list shows a subscription that goes on renewing beside the lifetime purchase.
     if (outcome === 'purchased' && (await cache.read()).productId === 'lifetime') await refresh();
     return outcome;

@@ -1,6 +1,7 @@
 import type { Instant } from '@/domain/model';
 
-export type ProductId = 'yearly' | 'monthly' | 'lifetime';
+export type SubscriptionPlan = 'yearly' | 'monthly';
+export type ProductId = SubscriptionPlan | 'lifetime';
 
 export interface Product {
   id: ProductId;
