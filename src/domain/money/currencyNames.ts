@@ -33,6 +33,7 @@ export const EVERYDAY_NAMES: Record<string, string> = {
   MNT: 'Mongolian Tugrik',
   MOP: 'Macao Pataca',
   MRU: 'Mauritanian Ouguiya',
+  MVR: 'Maldivian Rufiyaa',
   NGN: 'Nigerian Naira',
   NIO: 'Nicaraguan Córdoba',
   OMR: 'Omani Rial',

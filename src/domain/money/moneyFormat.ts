@@ -2,7 +2,7 @@ import { fractionOf, WHOLE } from '../arithmetic';
 import type { Money, Rate } from '../model';
 import { minorUnitsPer, requireCurrency } from './currencies';
 import { amountKind, rateKind } from './numberKinds';
-import { type Marks, type Parsed, parseNumber } from './parseNumber';
+import { type Marks, MAX_NUMBER_LENGTH, type Parsed, parseNumber } from './parseNumber';
 import { plainText, splitAtDigits } from './plainText';
 
 export type { Parsed };
@@ -61,9 +61,26 @@ export function createMoneyFormat(languageTag: string, currencyCode: string): Mo
   const amounts = once(() => amountKind(currency, symbol(), marksIn(sample().figure)));
   const rates = once(() => rateKind(marksIn(plain().format(11_111_111.5))));
 
+  // Adding zero keeps the minus off a negative zero.
+  const money = (minor: Money) => exact().format(minor / perMajor + 0);
+  // Cut from the currency's own pattern, whose marks differ from a plain number's in some locales.
+  const amountText = (minor: Money) => (minor < 0 ? '-' : '') + splitAtDigits(money(minor)).figure;
   const wholeMoney = (minor: Money) => {
     const size = fractionOf(Math.abs(minor), 1, perMajor);
     return whole().format(minor < 0 ? 0 - size : size);
+  };
+
+  // "JOD 1,234" and the escudo's "20$50" are doubtful as typed, but certain as this format's own writing.
+  const amountPrintedAs = (text: string) => {
+    if (text.length > MAX_NUMBER_LENGTH) return undefined;
+    const written = plainText(text);
+    const figure = Number(written.replace(/\D/g, ''));
+    return [figure, -figure, figure * perMajor, -figure * perMajor]
+      .filter(Number.isSafeInteger)
+      .find((minor) => {
+        const writers = minor % perMajor === 0 ? [money, amountText, wholeMoney] : [money, amountText];
+        return writers.some((write) => plainText(write(minor)) === written);
+      });
   };
 
   return {
@@ -74,29 +91,19 @@ export function createMoneyFormat(languageTag: string, currencyCode: string): Mo
     get symbolFirst() {
       return sample().before.trim() !== '';
     },
-    // Adding zero keeps the minus off a negative zero.
-    money: (minor) => exact().format(minor / perMajor + 0),
+    money,
     wholeMoney,
     shortNumber: (minor) => {
       const major = Number((minor / perMajor).toPrecision(3));
       const [size, letter] = SHORT_UNITS.find(([from]) => Math.abs(major) >= from) ?? [1, ''];
       return plain().format(major / size) + letter;
     },
-    // Cut from the currency's own pattern, whose marks differ from a plain number's in some locales.
-    amountText: (minor) => (minor < 0 ? '-' : '') + splitAtDigits(exact().format(minor / perMajor)).figure,
+    amountText,
     percent: (rate) => percentage().format(rate / WHOLE + 0),
     rateText: (rate) => plain().format(rate / ONE_PERCENT + 0),
     parseAmount: (text) => {
-      // The escudo's sign stands where the decimal mark would: 20$50.
-      const marked = currencyCode === 'CVE' ? text.replace(/(\d)\$(\d\d)/, '$1.$2') : text;
-      const parsed = parseNumber(marked, amounts());
-      if (parsed.ok || currency.digits < 3) return parsed;
-
-      // "1,234" dinars can be read two ways, but not when it is exactly what this format prints.
-      const printed = Number(plainText(text).replace(/\D/g, '')) * perMajor;
-      const value = [printed, -printed].find(
-        (minor) => Number.isSafeInteger(minor) && plainText(wholeMoney(minor)) === plainText(text),
-      );
+      const parsed = parseNumber(text, amounts());
+      const value = parsed.ok ? undefined : amountPrintedAs(text);
       return value === undefined ? parsed : { ok: true, value };
     },
     parseRate: (text) => parseNumber(text, rates()),

@@ -26,8 +26,6 @@ const EVERYDAY_SIGNS: Record<string, string[]> = {
   ZAR: ['R'],
 };
 
-const SHORTHAND = /^(k|m|mn|mil|b|bn|thousand|million|billion|lakh|crore)s?$/;
-
 export function amountKind({ code, name, digits }: Currency, symbol: string, marks: Marks): NumberKind {
   const unit = name.slice(name.lastIndexOf(' ') + 1);
   const country = code.slice(0, 2);
@@ -45,7 +43,6 @@ export function amountKind({ code, name, digits }: Currency, symbol: string, mar
         : `Use ${digits === 2 ? 'two' : 'three'} decimals at most.`,
     notInDigits: 'Enter the amount in digits, such as 1500.',
     explainLabel: (label) => {
-      if (SHORTHAND.test(label)) return 'Write the amount in full, such as 5000 for 5k.';
       if (label === '%') return 'Enter an amount, not a percentage.';
       return findCurrency(label.toUpperCase()) || /\p{Sc}/u.test(label)
         ? `That looks like another currency. Enter the amount in ${code}.`

@@ -21,27 +21,31 @@ export interface NumberKind {
   explainLabel: (label: string) => string;
 }
 
-const MAX_LENGTH = 60;
+export const MAX_NUMBER_LENGTH = 60;
+
 const ARABIC_DECIMAL = '٫';
+const SHORTHAND = /^(k|m|mn|mil|b|bn|(thousand|million|billion|lakh|crore)s?)$/;
 const IN_THOUSANDS = /^[1-9]\d{0,2}(\D)\d{3}(\1\d{3})*$/;
 const IN_LAKHS = /^[1-9]\d?(\D)(\d{2}\1)+\d{3}$/;
 const DECIMALS_OR_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** From typed or pasted text to an integer. What could mean two things is refused, never guessed. */
 export function parseNumber(typed: string, kind: NumberKind): Parsed {
-  if (typed.trim().length > MAX_LENGTH) return refused('That is too long. Enter one number only.');
+  if (typed.trim().length > MAX_NUMBER_LENGTH) return refused('That is too long. Enter one number only.');
 
   const { before, figure, after } = splitAtDigits(plainText(typed).toLowerCase());
   if (figure === '') return refused(kind.notInDigits);
   if (/[^\d.,' ٫٬]/.test(figure)) return refused('Enter one number, with no letters or signs inside it.');
 
   // The dot of "Rs.50" belongs to the symbol, and that of "$.50" to the figure.
-  const labels = kind.labels.map((label) => labelIn(plainText(label).toLowerCase()));
-  const startsAtMark = /(^|[ (+\p{Sc}%-])[.,٫]$/u.test(before) && !labels.includes(labelIn(before));
+  const startsAtMark = /(^|[ (+\p{Sc}%-])[.,٫]$/u.test(before);
   const prefix = startsAtMark ? before.slice(0, -1) : before;
-  // "3000." is half typed, and "3000.-" is how much of Europe writes a round sum.
-  const suffix = after.replace(/^[.,٫]-{0,2}/, '');
+  // "3000." is half typed, and "3000.-" and "3000/-" are round sums in Europe and India.
+  const suffix = after.replace(/^([.,٫]-{0,2}|\/-)/, '');
+  // Before the labels, because K is also the symbol of the kwacha and the kina.
+  if (SHORTHAND.test(labelIn(suffix))) return refused('Write the number in full, such as 5000 for 5k.');
 
+  const labels = kind.labels.map((label) => labelIn(plainText(label).toLowerCase()));
   const stranger = [prefix, suffix].map(labelIn).find((label) => label !== '' && !labels.includes(label));
   if (stranger !== undefined) return refused(kind.explainLabel(stranger));
 
@@ -68,8 +72,9 @@ function parseFigure(figure: string, kind: NumberKind): Parsed {
       );
     }
   }
-  // Spare zeros change nothing, except after a thousands mark: 3,0000 is a slip, not 3.
-  return toInteger(whole, mark === decimal ? fraction.replace(/0+$/, '') : fraction, kind);
+  // The zeros of 4.100% and ¥5000.00 are spare, but those of 1000.000 may have been meant as thousands.
+  const zerosAreSpare = !kind.reachesThousands || (mark === decimal && fraction.length < 3);
+  return toInteger(whole, zerosAreSpare ? fraction.replace(/0+$/, '') : fraction, kind);
 }
 
 function toInteger(whole: string, fraction: string, kind: NumberKind): Parsed {

@@ -12,7 +12,8 @@ export function plainText(text: string): string {
       .replace(/[‘’ʼ´`]/g, "'")
       .replaceAll('،', ',')
       .replaceAll('٪', '%')
-      .replace(/\s+/g, ' ')
+      // Tabs and line breaks stay, so that two pasted cells are not read as one number.
+      .replace(/[^\S\t\r\n]+/g, ' ')
       .trim()
   );
 }
