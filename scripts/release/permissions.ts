@@ -1,0 +1,36 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { AndroidConfig } from 'expo/config-plugins';
+
+/** Each Android permission that the app may hold, and what for. */
+const USES: Record<string, string> = {
+  'android.permission.ACCESS_NETWORK_STATE': 'Telling an offline phone from a purchase that has ended',
+  'android.permission.DETECT_SCREEN_CAPTURE': 'Starting the module that hides figures in the app switcher',
+  'android.permission.INTERNET': 'Google Play’s billing client, and development builds',
+  'android.permission.POST_NOTIFICATIONS': 'Reminders',
+  'android.permission.RECEIVE_BOOT_COMPLETED': 'Keeping reminders after a restart',
+  'android.permission.USE_BIOMETRIC': 'The app lock',
+  'android.permission.USE_FINGERPRINT': 'The app lock before Android 9',
+  'android.permission.VIBRATE': 'The tick on saving',
+  'com.android.vending.BILLING': 'Evendraw Pro',
+};
+
+/**
+ * What these Gradle projects' manifests ask for once merged, less what the app uses or has blocked.
+ * Manifests that Gradle downloads from Maven are not seen here.
+ */
+export async function unusedPermissions(projectFolders: string[]): Promise<string[]> {
+  const paths = projectFolders.map((folder) => join(folder, 'src/main/AndroidManifest.xml'));
+  const manifests = await Promise.all(
+    paths.filter(existsSync).map(AndroidConfig.Manifest.readAndroidManifestAsync),
+  );
+  const requests = manifests
+    .flatMap(({ manifest }) => [
+      ...(manifest['uses-permission'] ?? []),
+      ...(manifest['uses-permission-sdk-23'] ?? []),
+    ])
+    .map(({ $ }) => ({ name: $['android:name'], blocked: $['tools:node'] === 'remove' }));
+
+  const isBlocked = (name: string) => requests.some((request) => request.name === name && request.blocked);
+  return [...new Set(requests.map(({ name }) => name))].filter((name) => !USES[name] && !isBlocked(name));
+}
