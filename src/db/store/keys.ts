@@ -20,8 +20,10 @@ export const yearKey = (year: string, sequence: number): string => `${PREFIX}yea
 /** Where the replace with this sequence number keeps what was under a root key. */
 export const asideKey = (rootKey: string, sequence: number): string => `${rootKey}:replaced:${sequence}`;
 
+export const isLedgerKey = (key: string): boolean => key.startsWith(PREFIX);
+
 export async function ledgerKeys(storage: KeyValueStorage): Promise<string[]> {
-  return (await storage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  return (await storage.getAllKeys()).filter(isLedgerKey);
 }
 
 /** The sequence number that a key ends in, or 0. */

@@ -1,5 +1,6 @@
 import type { Ledger } from '@/domain/model';
 
+import { parseLedger } from '../format/parseLedger';
 import { FORMAT_VERSION } from '../format/version';
 import type { KeyValueStorage, Salvage, StoredLedger } from '../types';
 import { otherSlot, rootKeys, type Slot, SLOTS } from './keys';
@@ -65,8 +66,16 @@ async function readLedger(storage: KeyValueStorage, root: StoredRoot): Promise<S
     else lostYears.push(Number(year));
   }
 
-  // The checksums show that this is what the app wrote, so launch skips checking each record again.
-  const found: unknown = { ...root.records, withdrawals };
-  const ledger = found as Ledger;
+  const ledger = inCurrentFormat({ ...root.records, withdrawals }, root.version);
   return { ledger, lostYears, mayLackLastChange: false };
+}
+
+function inCurrentFormat(data: unknown, version: number): Ledger | null {
+  // The checksums show that this is what the app wrote, so launch skips checking each record again.
+  if (version === FORMAT_VERSION) return data as Ledger;
+  try {
+    return parseLedger(data, version);
+  } catch {
+    return null;
+  }
 }
