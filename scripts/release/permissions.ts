@@ -1,6 +1,5 @@
-import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { AndroidConfig } from 'expo/config-plugins';
+import { type AndroidConfig, XML } from 'expo/config-plugins';
 
 /** Each Android permission that the app may hold, and what for. */
 const USES: Record<string, string> = {
@@ -20,10 +19,7 @@ const USES: Record<string, string> = {
  * Manifests that Gradle downloads from Maven are not seen here.
  */
 export async function unusedPermissions(projectFolders: string[]): Promise<string[]> {
-  const paths = projectFolders.map((folder) => join(folder, 'src/main/AndroidManifest.xml'));
-  const manifests = await Promise.all(
-    paths.filter(existsSync).map(AndroidConfig.Manifest.readAndroidManifestAsync),
-  );
+  const manifests = await Promise.all(projectFolders.map(readManifest));
   const requests = manifests
     .flatMap(({ manifest }) => [
       ...(manifest['uses-permission'] ?? []),
@@ -33,4 +29,13 @@ export async function unusedPermissions(projectFolders: string[]): Promise<strin
 
   const isBlocked = (name: string) => requests.some((request) => request.name === name && request.blocked);
   return [...new Set(requests.map(({ name }) => name))].filter((name) => !USES[name] && !isBlocked(name));
+}
+
+/** A library's manifest may be empty or left out. */
+async function readManifest(projectFolder: string): Promise<AndroidConfig.Manifest.AndroidManifest> {
+  const path = join(projectFolder, 'src/main/AndroidManifest.xml');
+  return (await XML.readXMLAsync({
+    path,
+    fallback: '<manifest />',
+  })) as AndroidConfig.Manifest.AndroidManifest;
 }
