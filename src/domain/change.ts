@@ -40,6 +40,11 @@ export function withPlan(ledger: Ledger, fields: Partial<Plan>): Ledger {
   return { ...ledger, plan: { ...ledger.plan, ...fields } };
 }
 
+/** Puts the record in place of the one that has its id, or else at the end. */
+export function withRecord<Item extends { id: string }>(records: Item[], record: Item): Item[] {
+  return [...new Map([...records, record].map((each) => [each.id, each])).values()];
+}
+
 /** Every total is a part of this one, so all are exact while it is. */
 export function requireExactTotals(ledger: Ledger): void {
   const everything =
@@ -53,6 +58,6 @@ export function requireExactTotals(ledger: Ledger): void {
 }
 
 function recordsDiffer(before: Ledger, after: Ledger): boolean {
-  const records = ['accounts', 'yearPlans', 'withdrawals', 'regulars', 'minimums'] as const;
+  const records = ['accounts', 'yearPlans', 'withdrawals', 'regulars', 'owners', 'minimums'] as const;
   return records.some((kind) => before[kind] !== after[kind]);
 }

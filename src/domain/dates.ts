@@ -31,6 +31,11 @@ export function toLocalDate(date: CalendarDate): Date {
   return new Date(yearOf(date), monthOf(date) - 1, dayOf(date), 12);
 }
 
+/** Sorts dates or instants, earliest first: ISO 8601 text is in order of time. */
+export function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
 export function isWithin(date: CalendarDate, span: DateSpan): boolean {
   return date >= span.from && date <= span.to;
 }
@@ -67,6 +72,11 @@ export function daysInYear(year: number): number {
 
 export function yearSpan(year: number): DateSpan {
   return { from: `${year}-01-01`, to: `${year}-12-31` };
+}
+
+/** The twelve months that start on that day. */
+export function yearFrom(from: CalendarDate): DateSpan {
+  return { from, to: plusDays(plusMonths(from, 12), -1) };
 }
 
 export function monthSpan(year: number, month: number): DateSpan {

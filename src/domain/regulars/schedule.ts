@@ -1,5 +1,5 @@
 import { sumOf } from '../arithmetic';
-import { type DateSpan, plusDays, plusMonths } from '../dates';
+import { compareText, type DateSpan, plusDays, plusMonths } from '../dates';
 import type { CalendarDate, Frequency, Money, RegularWithdrawal } from '../model';
 import { countedAmount } from '../withdrawals/totals';
 
@@ -39,7 +39,7 @@ export function occurrencesUntil(regulars: RegularWithdrawal[], lastDay: Calenda
       occurrences.push({ regular, date });
     }
   }
-  return occurrences.sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+  return occurrences.sort((a, b) => compareText(a.date, b.date));
 }
 
 /** What the unsettled occurrences in the span would count against the allowance. */

@@ -1,6 +1,6 @@
 import { sumOf } from '../arithmetic';
 import { Refusal } from '../change';
-import { yearOf } from '../dates';
+import { compareText, yearOf } from '../dates';
 import { MAX_WITHDRAWALS, MAX_WITHDRAWALS_A_YEAR } from '../limits';
 import type { Ledger, Withdrawal } from '../model';
 
@@ -17,8 +17,7 @@ export function findWithdrawal(ledger: Ledger, id: string): Withdrawal | undefin
 }
 
 export function oldestFirst(a: Withdrawal, b: Withdrawal): number {
-  const [left, right] = a.date === b.date ? [a.createdAt, b.createdAt] : [a.date, b.date];
-  return Number(left > right) - Number(left < right);
+  return compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt);
 }
 
 /** Files the entry under its year. Other years keep their identity, which tells storage they are unchanged. */
