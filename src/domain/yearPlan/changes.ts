@@ -1,8 +1,8 @@
-import { activeAccounts, totalBalance } from '../accounts';
+import { activeAccounts, requireAccount, totalBalance } from '../accounts';
 import { sumOf } from '../arithmetic';
 import { inOrder, type LedgerChange, Refusal, withPlan } from '../change';
-import { ALL_TIME, yearOf } from '../dates';
-import type { Ledger, Money, Rate, Withdrawal, YearPlan } from '../model';
+import { ALL_TIME, yearOf, yearSpan } from '../dates';
+import type { Account, Ledger, Money, Rate, Withdrawal, YearPlan } from '../model';
 import { sidesOf } from '../withdrawals/balanceEffects';
 import { withdrawalsIn } from '../withdrawals/totals';
 import { findYearPlan, withYearPlan } from './yearPlans';
@@ -21,7 +21,13 @@ export function changeRate(rate: Rate): LedgerChange {
 
 /** Today's balances plus what withdrawals have taken off them since the plan was made. */
 export function correctedBase(ledger: Ledger, plan: YearPlan): Money {
-  const takenOff = sumOf(withdrawalsIn(ledger, ALL_TIME), (entry) => takenOffSince(plan, entry));
+  // Last year's withdrawal was gone before this year began, however late it was logged.
+  const entries = withdrawalsIn(ledger, { ...ALL_TIME, from: yearSpan(plan.year).from });
+  const takenOff = sumOf(entries, (entry) =>
+    sumOf(sidesOf(entry), ({ accountId, change, posted }) =>
+      showsSincePlan(requireAccount(ledger, accountId), plan, entry, posted) ? -change : 0,
+    ),
+  );
   return Math.max(0, totalBalance(activeAccounts(ledger)) + takenOff);
 }
 
@@ -65,9 +71,11 @@ export function shiftBase(by: Money): LedgerChange {
   };
 }
 
-function takenOffSince(plan: YearPlan, entry: Withdrawal): Money {
-  // A side that the app did not post is still off the balances if the user typed them after it happened.
-  const typedOff = entry.opening === null && entry.date >= plan.madeOn;
-  const postedOff = entry.createdAt > plan.createdAt;
-  return sumOf(sidesOf(entry), (side) => ((side.posted ? postedOff : typedOff) ? -side.change : 0));
+/** Whether this account's balance is lower, or for a move higher, by an entry that happened after the plan. */
+function showsSincePlan(account: Account, plan: YearPlan, entry: Withdrawal, posted: boolean): boolean {
+  const postedSincePlan = posted && entry.createdAt > plan.createdAt;
+  if (posted && entry.createdAt >= account.balanceTypedAt) return postedSincePlan;
+  // A typed balance shows what had happened by its day, whatever the app had posted.
+  const datedSincePlan = entry.opening === null && entry.date >= plan.madeOn;
+  return entry.date <= account.balanceTypedOn && (postedSincePlan || datedSincePlan);
 }

@@ -64,8 +64,9 @@ export function rolloverStep(
   if (isConfirmed(ledger, today)) {
     return findYearPlan(ledger, year)?.status === 'active' ? 'none' : (current) => openOnly(current, year);
   }
-  const followsEveryPlan = ledger.yearPlans.every((plan) => plan.year < year);
-  return access.autoRecalc && followsEveryPlan ? startYearSilently(access.customBase) : 'ask';
+  const hasMovedOn = ledger.yearPlans.some((plan) => plan.status === 'active' && plan.year < year);
+  const isNewYear = hasMovedOn && !findYearPlan(ledger, year);
+  return access.autoRecalc && isNewYear ? startYearSilently(access.customBase) : 'ask';
 }
 
 function startYearSilently(customBase: Money | null): LedgerChange {
