@@ -1,13 +1,21 @@
-import { inOrder, type LedgerChange, Refusal } from '../change';
+import { inOrder, type LedgerChange, Refusal, withRecord } from '../change';
 import type { CalendarDate, Frequency, Ledger, Payment, RegularWithdrawal } from '../model';
 import type { BalanceAnswer } from '../withdrawals/balanceEffects';
 import { paymentOf, requireValidPayment, saveWithdrawal, type WithdrawalDraft } from '../withdrawals/changes';
 import { nextDueDate, type Occurrence } from './schedule';
 
-/** Repeats a withdrawal that has been logged, so its own date is already settled. */
+/** Repeats a withdrawal that has been logged, so its own date is already settled. It starts only once. */
 export function startRegular(id: string, first: WithdrawalDraft, frequency: Frequency): LedgerChange {
-  return (ledger) =>
-    withRegular(ledger, { id, ...paymentOf(first), frequency, startDate: first.date, settledCount: 1 });
+  return (ledger) => {
+    if (ledger.regulars.some((regular) => regular.id === id)) return ledger;
+    return withRegular(ledger, {
+      id,
+      ...paymentOf(first),
+      frequency,
+      startDate: first.date,
+      settledCount: 1,
+    });
+  };
 }
 
 export function editRegular(
@@ -57,6 +65,5 @@ function requireRegular(ledger: Ledger, id: string): RegularWithdrawal {
 
 function withRegular(ledger: Ledger, regular: RegularWithdrawal): Ledger {
   requireValidPayment(ledger, regular);
-  const byId = new Map([...ledger.regulars, regular].map((each) => [each.id, each]));
-  return { ...ledger, regulars: [...byId.values()] };
+  return { ...ledger, regulars: withRecord(ledger.regulars, regular) };
 }

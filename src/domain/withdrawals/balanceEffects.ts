@@ -1,5 +1,4 @@
 import { withAccount } from '../accounts';
-import { sumOf } from '../arithmetic';
 import { Refusal } from '../change';
 import type { Account, CalendarDate, Instant, Ledger, Money, Withdrawal } from '../model';
 import { amountAfterTax } from './totals';
@@ -14,6 +13,12 @@ export interface BalanceEffect {
 
 /** The parts of an entry that bear on balances. */
 export type Posting = Omit<Withdrawal, 'createdAt' | 'updatedAt'>;
+
+interface Side {
+  accountId: string;
+  change: Money;
+  posted: boolean;
+}
 
 export class Overdrawn extends Refusal {
   readonly account: Account;
@@ -42,8 +47,19 @@ export function mayAlreadyReflect(
   after?: Pick<Posting, 'date'>,
 ): boolean {
   if (before && before.createdAt < account.balanceTypedAt) return true;
-  const isNewToAccount = postedTo(account, before) === 0;
-  return isNewToAccount && after !== undefined && after.date < today && after.date < account.balanceTypedOn;
+  if (postedSide(account, before)) return isBackdated(account, today, before, after);
+  return after !== undefined && predatesBalance(account, today, after.date);
+}
+
+/** Whether an entry that moved the typed balance unasked now has a date from before it was typed. */
+export function isBackdated(
+  account: Account,
+  today: CalendarDate,
+  before?: Withdrawal,
+  after?: Pick<Posting, 'date'>,
+): boolean {
+  if (!before || !after || before.createdAt < account.balanceTypedAt) return false;
+  return !predatesBalance(account, today, before.date) && predatesBalance(account, today, after.date);
 }
 
 export function withBalances(ledger: Ledger, effects: BalanceEffect[], now: Instant): Ledger {
@@ -54,7 +70,7 @@ export function withBalances(ledger: Ledger, effects: BalanceEffect[], now: Inst
 }
 
 /** An entry's one or two sides: what it takes from its account and adds to the one it was moved to. */
-export function sidesOf(entry: Posting): { accountId: string; change: Money; posted: boolean }[] {
+export function sidesOf(entry: Posting): Side[] {
   const debit = { accountId: entry.accountId, change: -entry.amount, posted: entry.debited };
   if (entry.movedToAccountId === null) return [debit];
   return [
@@ -63,7 +79,14 @@ export function sidesOf(entry: Posting): { accountId: string; change: Money; pos
   ];
 }
 
+function predatesBalance(account: Account, today: CalendarDate, date: CalendarDate): boolean {
+  return date < today && date < account.balanceTypedOn;
+}
+
+function postedSide(account: Account, entry?: Posting): Side | undefined {
+  return entry && sidesOf(entry).find((side) => side.posted && side.accountId === account.id);
+}
+
 function postedTo(account: Account, entry?: Posting): Money {
-  if (!entry) return 0;
-  return sumOf(sidesOf(entry), (side) => (side.posted && side.accountId === account.id ? side.change : 0));
+  return postedSide(account, entry)?.change ?? 0;
 }

@@ -1,11 +1,12 @@
 import { requireAccount } from '../accounts';
 import { type LedgerChange, Refusal, withPlan } from '../change';
 import { isCalendarDate } from '../dates';
-import type { CalendarDate, Ledger, Payment, Withdrawal } from '../model';
+import type { CalendarDate, Ledger, Money, Payment, Withdrawal } from '../model';
 import {
   type BalanceAnswer,
   type BalanceEffect,
   balanceEffects,
+  isBackdated,
   mayAlreadyReflect,
   type Posting,
   withBalances,
@@ -28,12 +29,16 @@ export function requireValidPayment(ledger: Ledger, payment: Payment): void {
   requireAccount(ledger, payment.accountId);
   if (payment.movedToAccountId !== null) requireAccount(ledger, payment.movedToAccountId);
   if (payment.amount <= 0) throw new Refusal('The amount must be more than zero.');
+  if (payment.taxWithheld < 0) throw new Refusal('The tax cannot be less than zero.');
   if (payment.taxWithheld > payment.amount) throw new Refusal(TAX_ABOVE_AMOUNT);
   if (payment.movedToAccountId === payment.accountId)
     throw new Refusal('Choose a different account to move it to.');
 }
 
-/** The balances to ask about before saving this draft or, with no draft, deleting the entry. */
+/**
+ * The balances to ask about before saving this draft or, with no draft, deleting the entry.
+ * The answer "leave" gives `account.balance`, and "change" gives `balanceAfter`.
+ */
 export function balancesInDoubt(
   ledger: Ledger,
   today: CalendarDate,
@@ -41,10 +46,14 @@ export function balancesInDoubt(
   draft?: WithdrawalDraft,
 ): BalanceEffect[] {
   const before = findWithdrawal(ledger, id);
-  const after = draft && postingFor(draft, before, () => true);
-  return balanceEffects(ledger, before, after).filter(({ account }) =>
-    mayAlreadyReflect(account, today, before, after),
-  );
+  const ifLeft = outcomeOf(ledger, today, before, draft, 'leave').effects;
+  const ifChanged = outcomeOf(ledger, today, before, draft, 'change').effects;
+  return ledger.accounts.flatMap((account) => {
+    const balanceWith = (effects: BalanceEffect[]): Money =>
+      effects.find((effect) => effect.account === account)?.balanceAfter ?? account.balance;
+    const [balance, balanceAfter] = [balanceWith(ifLeft), balanceWith(ifChanged)];
+    return balance === balanceAfter ? [] : { account: { ...account, balance }, balanceAfter };
+  });
 }
 
 /** Adds the entry, or edits the one that has its id. */
@@ -63,11 +72,7 @@ export function deleteWithdrawal(id: string, answer: BalanceAnswer = 'change'): 
 function replaceEntry(id: string, draft: WithdrawalDraft | undefined, answer: BalanceAnswer): LedgerChange {
   return (ledger, { today, now }) => {
     const before = findWithdrawal(ledger, id);
-    const movesBalance = (accountId: string): boolean =>
-      answer === 'change' || !mayAlreadyReflect(requireAccount(ledger, accountId), today, before, draft);
-    const after = draft && postingFor(draft, before, movesBalance);
-
-    const effects = balanceEffects(ledger, before, after).filter(({ account }) => movesBalance(account.id));
+    const { after, effects } = outcomeOf(ledger, today, before, draft, answer);
     const settled = withBalances(before ? withoutEntry(ledger, before) : ledger, effects, now);
     if (!after) return settled;
 
@@ -76,11 +81,33 @@ function replaceEntry(id: string, draft: WithdrawalDraft | undefined, answer: Ba
   };
 }
 
+function outcomeOf(
+  ledger: Ledger,
+  today: CalendarDate,
+  before: Withdrawal | undefined,
+  draft: WithdrawalDraft | undefined,
+  answer: BalanceAnswer,
+): { after: Posting | undefined; effects: BalanceEffect[] } {
+  const movesBalance = (accountId: string): boolean =>
+    answer === 'change' || !mayAlreadyReflect(requireAccount(ledger, accountId), today, before, draft);
+  // A backdated side is paid back and then treated as new, as if the date had been right at first.
+  const startsOver = (accountId: string): boolean =>
+    isBackdated(requireAccount(ledger, accountId), today, before, draft);
+  const isPosted = (accountId: string, wasPosted?: boolean): boolean =>
+    wasPosted === undefined || (wasPosted && startsOver(accountId)) ? movesBalance(accountId) : wasPosted;
+
+  const after = draft && postingFor(draft, before, isPosted);
+  const effects = balanceEffects(ledger, before, after).filter(
+    ({ account }) => movesBalance(account.id) || startsOver(account.id),
+  );
+  return { after, effects };
+}
+
 /** A side that stays on its account keeps its history; one that is new to an account may move its balance. */
 function postingFor(
   draft: WithdrawalDraft,
   before: Withdrawal | undefined,
-  movesBalance: (accountId: string) => boolean,
+  isPosted: (accountId: string, wasPosted?: boolean) => boolean,
 ): Posting {
   const entry = { id: draft.id, date: draft.date, ...paymentOf(draft) };
   if (before?.opening) {
@@ -91,10 +118,10 @@ function postingFor(
   const { accountId, movedToAccountId } = draft;
   return {
     ...entry,
-    debited: before?.accountId === accountId ? before.debited : movesBalance(accountId),
+    debited: isPosted(accountId, before?.accountId === accountId ? before.debited : undefined),
     credited:
       movedToAccountId !== null &&
-      (before?.movedToAccountId === movedToAccountId ? before.credited : movesBalance(movedToAccountId)),
+      isPosted(movedToAccountId, before?.movedToAccountId === movedToAccountId ? before.credited : undefined),
     opening: null,
   };
 }
