@@ -100,8 +100,8 @@ async function androidChecks(folder: string, libraries: LinkedLibrary[]): Promis
       manifest.includes('android:enableOnBackInvokedCallback="false"'),
     ),
     check(
-      'android: storage may grow to 64 MB',
-      /^AsyncStorage_db_size_in_MB=64$/m.test(read(folder, 'gradle.properties')),
+      'android: storage may grow to 128 MB',
+      /^AsyncStorage_db_size_in_MB=128$/m.test(read(folder, 'gradle.properties')),
     ),
   ];
 }

@@ -5,7 +5,7 @@ export const PLATFORMS = ['ios', 'android'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
 export const ANDROID_VALUE_BYTES = 2_000_000;
-export const ANDROID_TOTAL_BYTES = 64 * 1024 * 1024;
+export const ANDROID_TOTAL_BYTES = 128 * 1024 * 1024;
 const SQLITE_PAGE_BYTES = 4096;
 const IOS_INLINE_LENGTH = 1024;
 
