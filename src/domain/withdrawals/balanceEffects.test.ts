@@ -19,7 +19,7 @@ const august = { ...february, date: TYPED };
 /** For each account asked about: its balance if left, and if changed. With no fields, the entry is deleted. */
 const asked = (ledger, today, fields) =>
   balancesInDoubt(ledger, today, 'one', fields && withdrawalDraft(fields)).map(
-    ({ account, balanceAfter }) => [account.id, account.balance, balanceAfter],
+    ({ account, ifLeft, ifChanged }) => [account.id, ifLeft, ifChanged],
   );
 
 describe('a new entry', () => {

@@ -1,7 +1,7 @@
 import { requireAccount } from '../accounts';
 import { type LedgerChange, Refusal, withPlan } from '../change';
 import { isCalendarDate } from '../dates';
-import type { CalendarDate, Ledger, Money, Payment, Withdrawal } from '../model';
+import type { Account, CalendarDate, Ledger, Money, Payment, Withdrawal } from '../model';
 import {
   type BalanceAnswer,
   type BalanceEffect,
@@ -35,24 +35,28 @@ export function requireValidPayment(ledger: Ledger, payment: Payment): void {
     throw new Refusal('Choose a different account to move it to.');
 }
 
-/**
- * The balances to ask about before saving this draft or, with no draft, deleting the entry.
- * The answer "leave" gives `account.balance`, and "change" gives `balanceAfter`.
- */
+/** Where each answer would leave a balance that may already reflect a change. */
+export interface BalanceDoubt {
+  account: Account;
+  ifChanged: Money;
+  ifLeft: Money;
+}
+
+/** The balances to ask about before saving this draft or, with no draft, deleting the entry. */
 export function balancesInDoubt(
   ledger: Ledger,
   today: CalendarDate,
   id: string,
   draft?: WithdrawalDraft,
-): BalanceEffect[] {
+): BalanceDoubt[] {
   const before = findWithdrawal(ledger, id);
-  const ifLeft = outcomeOf(ledger, today, before, draft, 'leave').effects;
-  const ifChanged = outcomeOf(ledger, today, before, draft, 'change').effects;
+  const leaving = outcomeOf(ledger, today, before, draft, 'leave').effects;
+  const changing = outcomeOf(ledger, today, before, draft, 'change').effects;
   return ledger.accounts.flatMap((account) => {
     const balanceWith = (effects: BalanceEffect[]): Money =>
       effects.find((effect) => effect.account === account)?.balanceAfter ?? account.balance;
-    const [balance, balanceAfter] = [balanceWith(ifLeft), balanceWith(ifChanged)];
-    return balance === balanceAfter ? [] : { account: { ...account, balance }, balanceAfter };
+    const [ifLeft, ifChanged] = [balanceWith(leaving), balanceWith(changing)];
+    return ifLeft === ifChanged ? [] : { account, ifLeft, ifChanged };
   });
 }
 

@@ -103,8 +103,8 @@ describe('with balances typed in between and the clock moving both ways', () => 
       if (!ifLeft) return;
       const doubts = balancesInDoubt(before, step.today, step.id, draftOf(step));
       const shown = (pick) => Object.fromEntries(doubts.map((doubt) => [doubt.account.id, pick(doubt)]));
-      expect(balances(ifChanged)).toEqual({ ...balances(ifLeft), ...shown((doubt) => doubt.balanceAfter) });
-      expect(balances(ifLeft)).toMatchObject(shown((doubt) => doubt.account.balance));
+      expect(balances(ifChanged)).toEqual({ ...balances(ifLeft), ...shown((doubt) => doubt.ifChanged) });
+      expect(balances(ifLeft)).toMatchObject(shown((doubt) => doubt.ifLeft));
     });
   });
 });
