@@ -1,0 +1,5 @@
+import type { Services } from '@/services/types';
+
+import { createRequiredContext } from './requiredContext';
+
+export const [ServicesProvider, useServices] = createRequiredContext<Services>('Services');
