@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function MinimumSection(_: { accountId: string }): ReactNode {
+  return null;
+}
