@@ -9,4 +9,5 @@ module.exports = {
   userInterfaceStyle,
   experiments,
   platforms: [...expo.platforms, 'web'],
+  web: { favicon: `../${expo.icon}` },
 };

@@ -1,0 +1,4 @@
+import { firstYear } from './firstYear';
+import type { Sample } from './sample';
+
+export const SAMPLES: Sample[] = [firstYear];
