@@ -1,5 +1,5 @@
 import { sumOf } from '../arithmetic';
-import type { Account, CalendarDate, Ledger, Money } from '../model';
+import type { CalendarDate, Ledger } from '../model';
 import { sidesOf } from './balanceEffects';
 import { type BalanceDoubt, balancesInDoubt, type WithdrawalDraft } from './changes';
 
