@@ -1,5 +1,6 @@
 import type { Ledger } from '@/domain/model';
 
+import { createQueue } from './queue';
 import { draftOf, EMPTY_DRAFT, putAside } from './store/draft';
 import { asideKey, ledgerKeys, rootKeys, sequenceIn } from './store/keys';
 import { type Survey, survey } from './store/survey';
@@ -11,16 +12,10 @@ import type { KeyValueStorage, LedgerStore, StoredLedger } from './types';
 /** Make one store for a storage: it remembers what it last read or wrote. docs/data.md describes the format. */
 export function createLedgerStore(phoneStorage: KeyValueStorage): LedgerStore {
   const { storage, commit, retract } = createWriter(phoneStorage);
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = createQueue();
   let state: Survey | undefined;
   /** Never used twice, so no write lands on a key that something else refers to. */
   let sequence = 0;
-
-  function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(job);
-    queue = Promise.allSettled([result]);
-    return result;
-  }
 
   /** The caller does not wait for the tidying, and what that leaves undone is done next time. */
   function thenTidy<Result>(job: () => Promise<Result>): Promise<Result> {

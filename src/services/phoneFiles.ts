@@ -4,7 +4,8 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { createQueue } from './queue';
+import { createQueue } from '@/db/queue';
+
 import type { Files, PickedFile } from './types';
 
 const SHARED_FOLDER = 'Shared';

@@ -1,9 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { createQueue } from '@/db/queue';
 import { dayOf, monthOf, yearOf } from '@/domain/dates';
 
-import { createQueue } from './queue';
 import type { Clock, Reminder, Reminders } from './types';
 
 const HOUR = 9;

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod/v3';
 
+import { createQueue } from '@/db/queue';
 import type { KeyValueStorage } from '@/db/types';
 
 import type { Clock } from '../types';
@@ -60,10 +61,10 @@ export function createEntitlementCache(
   clock: Pick<Clock, 'now'>,
 ): EntitlementCache {
   const listeners = new Set<(entitlement: Entitlement) => void>();
+  const inTurn = createQueue();
   let cached: Cached | null = null;
   let saved: Cached | null = null;
   let loading: Promise<void> | null = null;
-  let saving = Promise.resolve();
   let lastSeen: string | undefined;
 
   /** Callers share one read, which keeps their changes in order. A read that failed is tried again. */
@@ -80,14 +81,11 @@ export function createEntitlementCache(
 
   /** After a failed write the entitlement holds in memory, and the next call writes again. */
   function save(): Promise<void> {
-    saving = saving
-      .then(async () => {
-        const latest = cached;
-        if (latest !== saved) await storage.setItem(CACHE_KEY, JSON.stringify(latest));
-        saved = latest;
-      })
-      .catch(() => undefined);
-    return saving;
+    return inTurn(async () => {
+      const latest = cached;
+      if (latest !== saved) await storage.setItem(CACHE_KEY, JSON.stringify(latest));
+      saved = latest;
+    }).catch(() => undefined);
   }
 
   /** Time alone can end Pro, so every look at the entitlement tells the listeners what is new. */
