@@ -38,6 +38,18 @@ export class Phone {
     }, state);
   }
 
+  /** While it is full, every write fails. */
+  async setStorageFull(isFull: boolean) {
+    await this.page.evaluate((full) => {
+      const storage = Storage.prototype;
+      storage.workingSetItem ??= storage.setItem;
+      storage.setItem = (...entry) => {
+        if (full) throw new DOMException('The storage is full.', 'QuotaExceededError');
+        storage.workingSetItem.apply(localStorage, entry);
+      };
+    }, isFull);
+  }
+
   control = (role, label: string): Locator => this.page.getByRole(role, named(label));
   button = (label: string) => this.control('button', label);
   field = (label: string) => this.control('textbox', label);
