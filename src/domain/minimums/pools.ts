@@ -1,6 +1,7 @@
 import { requireAccount } from '../accounts';
 import { compareText, yearFrom } from '../dates';
 import type { Account, CalendarDate, Ledger, Money, RequiredMinimum } from '../model';
+import { INHERITED, poolsByOwner } from './owners';
 
 /** Minimums that are met together: one owner's IRAs for one period, or any other account's on its own. */
 export interface MinimumPool {
@@ -19,7 +20,7 @@ export function minimumPools(ledger: Ledger): MinimumPool[] {
   for (const minimum of ledger.minimums) {
     const { id, ownerId, amount, periodStart, deadline } = minimum;
     const account = requireAccount(ledger, minimum.accountId);
-    const key = account.type === 'IRA' ? `${ownerId} ${periodStart}` : id;
+    const key = poolsByOwner(account.type) && ownerId !== INHERITED.id ? `${ownerId} ${periodStart}` : id;
     const pool = pools.get(key) ?? { minimums: [], accounts: [], required: 0, periodStart, deadline };
     pools.set(key, {
       minimums: [...pool.minimums, minimum],

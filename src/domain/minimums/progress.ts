@@ -1,6 +1,6 @@
 import { findAccount } from '../accounts';
 import { sumOf } from '../arithmetic';
-import { yearFrom } from '../dates';
+import { plusDays, plusMonths, yearFrom } from '../dates';
 import type { AccountType, CalendarDate, Ledger, Money, Payment } from '../model';
 import { entriesInPeriod, type OpeningQuestion } from '../withdrawals/openingTotals';
 import { includesAccount, lastDayOf, type MinimumPool, minimumPools } from './pools';
@@ -8,6 +8,10 @@ import { includesAccount, lastDayOf, type MinimumPool, minimumPools } from './po
 export interface MinimumProgress extends MinimumPool {
   /** May be more than is required. */
   taken: Money;
+  /** The part of `taken` that made up for a shortfall, after the period had ended. */
+  takenLate: Money;
+  /** Taken in this period, but counted towards an earlier minimum. */
+  paidToEarlier: Money;
   remaining: Money;
   status: 'met' | 'due' | 'overdue';
   /** Opening totals that the period splits. They are left out of `taken` until the user has answered. */
@@ -17,6 +21,7 @@ export interface MinimumProgress extends MinimumPool {
 /** What one entry puts towards a minimum. */
 interface Contribution {
   id: string;
+  accountId: string;
   date: CalendarDate;
   amount: Money;
 }
@@ -25,6 +30,9 @@ interface Tally {
   contributions: Contribution[];
   questions: OpeningQuestion[];
 }
+
+/** For this long after its deadline, a missed minimum is shown and is paid first. */
+export const MONTHS_TO_MAKE_UP = 12;
 
 // Money moved to one of these has left the retirement system. "Other" may be a pension, so it is not here.
 const OUTSIDE_RETIREMENT_PLANS: AccountType[] = ['Brokerage', 'Cash', 'TFSA', 'ISA'];
@@ -37,50 +45,85 @@ export function amountTowardsMinimum(ledger: Ledger, payment: Payment): Money {
 }
 
 export function progressOf(ledger: Ledger, pool: MinimumPool, today: CalendarDate): MinimumProgress {
-  const { contributions, questions } = tally(ledger, pool, today);
-  const taken = sumOf(contributions, ({ amount }) => amount);
+  let earlier: Tally = { contributions: [], questions: [] };
+  for (const each of poolsBefore(ledger, pool)) {
+    const open = since(earlier, each.periodStart);
+    const { contributions, questions } = tally(ledger, each, open, today);
+    earlier = {
+      contributions: [...open.contributions, ...contributions],
+      questions: [...new Set([...open.questions, ...questions])],
+    };
+  }
+  const claims = since(earlier, pool.periodStart);
+  const { contributions, questions } = tally(ledger, pool, claims, today);
+
+  const taken = total(contributions);
   const remaining = Math.max(0, pool.required - taken);
   const unmet = today > pool.deadline ? 'overdue' : 'due';
-  return { ...pool, taken, remaining, status: remaining === 0 ? 'met' : unmet, questions };
+  const lastDay = lastDayOf(pool);
+  return {
+    ...pool,
+    taken,
+    takenLate: total(contributions.filter(({ date }) => date > lastDay)),
+    paidToEarlier: total(claims.contributions.filter(({ accountId }) => includesAccount(pool, accountId))),
+    remaining,
+    status: remaining === 0 ? 'met' : unmet,
+    questions,
+  };
 }
 
-function tally(ledger: Ledger, pool: MinimumPool, today: CalendarDate): Tally {
+/** `earlier` is what minimums that waited or were missed have already taken from this period's entries. */
+function tally(ledger: Ledger, pool: MinimumPool, earlier: Tally, today: CalendarDate): Tally {
   // What left Super before its pension began was not a pension payment.
   const startedOn = pool.minimums[0]?.working?.startedOn ?? pool.periodStart;
-  const from = startedOn > pool.periodStart ? startedOn : pool.periodStart;
-  const period = entriesInPeriod(ledger, { from, to: lastDayOf(pool) });
-  const earlier = overlappingTally(ledger, pool, today);
-  const questions = [...earlier.questions, ...period.questions].filter(({ entry }) =>
-    includesAccount(pool, entry.accountId),
-  );
+  const onTime = { from: startedOn > pool.periodStart ? startedOn : pool.periodStart, to: lastDayOf(pool) };
+  const late = { from: plusDays(onTime.to, 1), to: plusMonths(pool.deadline, MONTHS_TO_MAKE_UP) };
   const periodEnd = yearFrom(pool.periodStart).to;
+  const isOwn = ({ entry }: OpeningQuestion): boolean => includesAccount(pool, entry.accountId);
 
+  const questions = earlier.questions.filter(isOwn);
   const contributions: Contribution[] = [];
   let owed = pool.required;
-  for (const entry of period.entries) {
-    const { id, date, accountId } = entry;
-    const isUnsplit = questions.some((question) => question.entry.id === id);
-    if (date > today || isUnsplit || !includesAccount(pool, accountId)) continue;
+  for (const span of [onTime, late]) {
+    const period = entriesInPeriod(ledger, span);
+    const isAsked = (id: string): boolean => questions.some(({ entry }) => entry.id === id);
+    questions.push(...period.questions.filter((each) => isOwn(each) && !isAsked(each.entry.id)));
 
-    const claimed = sumOf(earlier.contributions, (claim) => (claim.id === id ? claim.amount : 0));
-    const available = Math.max(0, amountTowardsMinimum(ledger, entry) - claimed);
-    // Past its own year a minimum takes only what it is owed. The rest belongs to the next one.
-    const amount = date > periodEnd ? Math.min(available, owed) : available;
-    owed = Math.max(0, owed - amount);
-    contributions.push({ id, date, amount });
+    for (const entry of period.entries) {
+      const { id, date, accountId } = entry;
+      if (date > today || !includesAccount(pool, accountId) || isAsked(id)) continue;
+
+      const claimed = total(earlier.contributions.filter((claim) => claim.id === id));
+      const available = Math.max(0, amountTowardsMinimum(ledger, entry) - claimed);
+      // Past its own year a minimum takes only what it is owed. The rest belongs to the next one.
+      const amount = date > periodEnd ? Math.min(available, owed) : available;
+      owed = Math.max(0, owed - amount);
+      if (amount > 0) contributions.push({ id, accountId, date, amount });
+    }
+    if (owed === 0) break;
   }
   return { contributions, questions };
 }
 
-/** What an earlier minimum, waiting into this period, has taken from this period's entries. */
-function overlappingTally(ledger: Ledger, pool: MinimumPool, today: CalendarDate): Tally {
-  const { periodStart } = pool;
-  const tallies = minimumPools(ledger)
-    .filter((earlier) => earlier.periodStart < periodStart && earlier.deadline >= periodStart)
-    .filter((earlier) => earlier.accounts.some(({ id }) => includesAccount(pool, id)))
-    .map((earlier) => tally(ledger, earlier, today));
+/** The earlier minimums of this pool's accounts, and of any that were pooled with those. Earliest first. */
+function poolsBefore(ledger: Ledger, pool: MinimumPool): MinimumPool[] {
+  const linked = new Set(pool.accounts.map(({ id }) => id));
+  const pools: MinimumPool[] = [];
+  for (const each of minimumPools(ledger).reverse()) {
+    if (each.periodStart >= pool.periodStart || !each.accounts.some(({ id }) => linked.has(id))) continue;
+    each.accounts.forEach(({ id }) => linked.add(id));
+    pools.unshift(each);
+  }
+  return pools;
+}
+
+function since({ contributions, questions }: Tally, day: CalendarDate): Tally {
   return {
-    contributions: tallies.flatMap((each) => each.contributions).filter(({ date }) => date >= periodStart),
-    questions: tallies.flatMap((each) => each.questions).filter(({ entry }) => entry.date >= periodStart),
+    contributions: contributions.filter(({ date }) => date >= day),
+    questions: questions.filter(({ entry }) => entry.date >= day),
   };
+}
+
+function total(contributions: Contribution[]): Money {
+  return sumOf(contributions, ({ amount }) => amount);
 }

@@ -2,7 +2,7 @@ import { plusDays, plusMonths, yearFrom } from '../dates';
 import type { Account, CalendarDate, Ledger, RequiredMinimum } from '../model';
 import { lawFor, legalPeriod } from './periods';
 import { includesAccount, lastDayOf, minimumPools } from './pools';
-import { type MinimumProgress, progressOf } from './progress';
+import { type MinimumProgress, MONTHS_TO_MAKE_UP, progressOf } from './progress';
 
 /** Where one account stands with its minimums. */
 export interface MinimumStanding {
@@ -18,11 +18,11 @@ export interface MinimumStanding {
 
 /** Every period that has not ended, and those that ended short in the past twelve months. Earliest first. */
 export function currentProgress(ledger: Ledger, today: CalendarDate): MinimumProgress[] {
-  const yearAgo = plusMonths(today, -12);
+  const yearAgo = plusMonths(today, -MONTHS_TO_MAKE_UP);
   return minimumPools(ledger)
     .filter((pool) => pool.deadline >= yearAgo)
     .map((pool) => progressOf(ledger, pool, today))
-    .filter((progress) => progress.remaining > 0 || lastDayOf(progress) >= today);
+    .filter((progress) => progress.remaining > 0 || progress.takenLate > 0 || lastDayOf(progress) >= today);
 }
 
 export function minimumStanding(ledger: Ledger, account: Account, today: CalendarDate): MinimumStanding {
