@@ -6,6 +6,7 @@ import type { CalendarDate } from './model';
 type WriteDate = (date: CalendarDate) => string;
 
 export interface DateFormat {
+  readonly monthFirst: boolean;
   /** June 15, 2027 */
   fullDate: WriteDate;
   /** June 15 */
@@ -28,6 +29,7 @@ export function createDateFormat(regionCode: string | null): DateFormat {
     (date) =>
       format(toLocalDate(date), monthFirst ? monthThenDay : dayThenMonth);
   return {
+    monthFirst,
     fullDate: as('MMMM d, y', 'd MMMM y'),
     dayAndMonth: as('MMMM d', 'd MMMM'),
     shortDate: as('MMM d', 'd MMM'),

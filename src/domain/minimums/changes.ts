@@ -1,11 +1,18 @@
 import { requireAccount } from '../accounts';
-import { type LedgerChange, Refusal, withRecord } from '../change';
+import { inOrder, type LedgerChange, Refusal, withRecord } from '../change';
 import { isCalendarDate } from '../dates';
-import type { Owner, RequiredMinimum } from '../model';
-import { periodStartFor } from './periods';
+import type { MinimumWorking, Owner, RequiredMinimum } from '../model';
+import { estimateMinimum } from './estimate';
+import { laterDeadline, legalPeriod, periodStartFor } from './periods';
 
 /** The period follows from the account's type and the deadline. */
 export type MinimumDraft = Omit<RequiredMinimum, 'periodStart' | 'dismissed'>;
+
+interface EstimateDraft extends MinimumWorking, Pick<RequiredMinimum, 'id' | 'accountId' | 'periodStart'> {
+  owner: Owner;
+  /** It has an effect only on a first US minimum. */
+  waitsUntilApril: boolean;
+}
 
 /** Adds the minimum, or edits the one that has its id. An amount of zero records that none is due. */
 export function saveMinimum({
@@ -32,6 +39,25 @@ export function saveMinimum({
     }
     const minimum = { id, accountId, ownerId, amount, periodStart, deadline, working, dismissed: false };
     return { ...ledger, minimums: withRecord(ledger.minimums, minimum) };
+  };
+}
+
+/** Saves what the table gives, and remembers the owner's birth date for the next period. */
+export function saveEstimate(draft: EstimateDraft): LedgerChange {
+  const { id, accountId, periodStart, owner, birthDate, balance, startedOn, waitsUntilApril } = draft;
+  const working = { birthDate, balance, startedOn };
+  return (ledger, moment) => {
+    const { type } = requireAccount(ledger, accountId);
+    const estimate = estimateMinimum(type, periodStart, working, ledger.plan.currency);
+    if (estimate.kind === 'unknown') throw new Refusal(estimate.reason);
+
+    const amount = estimate.kind === 'due' ? estimate.amount : 0;
+    const later = waitsUntilApril ? laterDeadline(type, periodStart, birthDate) : null;
+    const deadline = later ?? legalPeriod(type, periodStart).to;
+    return inOrder(
+      saveOwner({ ...owner, birthDate }),
+      saveMinimum({ id, accountId, ownerId: owner.id, amount, deadline, working }),
+    )(ledger, moment);
   };
 }
 

@@ -1,0 +1,18 @@
+import { yearFrom, yearOf } from '@/domain/dates';
+import type { Account, CalendarDate } from '@/domain/model';
+import type { Format } from '@/providers/FormatProvider';
+
+/** "2027", or "2027–28" for a period that crosses New Year. */
+export function periodName(periodStart: CalendarDate): string {
+  const { from, to } = yearFrom(periodStart);
+  return yearOf(from) === yearOf(to) ? String(yearOf(from)) : `${yearOf(from)}–${to.slice(2, 4)}`;
+}
+
+/** The year is left out while it is this one. */
+export function deadlineName(deadline: CalendarDate, today: CalendarDate, format: Format): string {
+  return yearOf(deadline) === yearOf(today) ? format.dayAndMonth(deadline) : format.fullDate(deadline);
+}
+
+export function accountNames(accounts: Account[], joiner: 'and' | 'or'): string {
+  return accounts.map(({ name }) => name).join(` ${joiner} `);
+}
