@@ -1,7 +1,6 @@
 import { recordBackup } from '@/domain/preferences';
-import { saveWithdrawal } from '@/domain/withdrawals/changes';
 
-import { type DatedChange, draft, liveThrough, type Sample } from './sample';
+import { draft, liveThrough, logged, type Sample } from './sample';
 
 const WITHDRAWALS = [
   draft('2027-01-15', 'ira', 2_000_00),
@@ -28,9 +27,6 @@ export const firstYear: Sample = {
           { id: 'savings', name: 'Savings', type: 'Cash', balance: 40_000_00, alreadyTaken: 0 },
         ],
       },
-      [
-        ...WITHDRAWALS.map((entry): DatedChange => [entry.date, saveWithdrawal(entry)]),
-        ['2027-06-03', recordBackup],
-      ],
+      [...WITHDRAWALS.map(logged), ['2027-06-03', recordBackup]],
     ),
 };
