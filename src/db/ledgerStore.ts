@@ -5,7 +5,7 @@ import { draftOf, EMPTY_DRAFT, putAside } from './store/draft';
 import { asideKey, ledgerKeys, rootKeys, sequenceIn } from './store/keys';
 import { type Survey, survey } from './store/survey';
 import { isSound, tidy } from './store/tidy';
-import { readValues } from './store/values';
+import { readValues, removeValues } from './store/values';
 import { createWriter } from './store/writer';
 import type { KeyValueStorage, LedgerStore, StoredLedger } from './types';
 
@@ -16,6 +16,8 @@ export function createLedgerStore(phoneStorage: KeyValueStorage): LedgerStore {
   let state: Survey | undefined;
   /** Never used twice, so no write lands on a key that something else refers to. */
   let sequence = 0;
+  /** A load said so, and nothing has been read since. */
+  let isUnreadable = false;
 
   /** The caller does not wait for the tidying, and what that leaves undone is done next time. */
   function thenTidy<Result>(job: () => Promise<Result>): Promise<Result> {
@@ -32,6 +34,7 @@ export function createLedgerStore(phoneStorage: KeyValueStorage): LedgerStore {
     const keys = await ledgerKeys(storage);
     state = keys.length > 0 ? await survey(storage) : { stored: { status: 'empty' } };
     sequence = Math.max(sequence, state.head?.sequence ?? 0, ...keys.map(sequenceIn));
+    isUnreadable = false;
     return state;
   }
 
@@ -43,10 +46,9 @@ export function createLedgerStore(phoneStorage: KeyValueStorage): LedgerStore {
   }
 
   async function load(): Promise<StoredLedger> {
-    return inspect().then(
-      ({ stored }) => stored,
-      () => ({ status: 'unreadable' }),
-    );
+    const found = await inspect().catch(() => undefined);
+    isUnreadable = !found;
+    return found?.stored ?? { status: 'unreadable' };
   }
 
   async function save(ledger: Ledger): Promise<void> {
@@ -67,7 +69,11 @@ export function createLedgerStore(phoneStorage: KeyValueStorage): LedgerStore {
 
   async function erase(): Promise<void> {
     await retract();
-    const erased = await commit(await inspect(), EMPTY_DRAFT, ++sequence);
+    const found = await (isUnreadable ? inspect().catch(() => undefined) : inspect());
+    // No root can be written to outrank roots that cannot be read, so the keys themselves go.
+    if (!found) return removeValues(storage, await ledgerKeys(storage));
+
+    const erased = await commit(found, EMPTY_DRAFT, ++sequence);
     // Here the tidying is the point, so the caller waits for it.
     state = await tidy(storage, erased).catch(() => erased);
   }

@@ -109,6 +109,19 @@ test('storage that does not answer is not saved over, and opens on a later try',
   expect(await phone.store.load()).toEqual({ status: 'ready', ledger: twoYears });
 });
 
+test('storage that loaded as unreadable can be erased and set up afresh', async () => {
+  const phone = await phoneAfter([twoYears, oneMore]);
+  await phone.storage.setItem('evendraw:entitlement', 'kept');
+  phone.refusesRead = () => true;
+  await expect(phone.store.erase()).rejects.toThrow();
+
+  expect(await phone.store.load()).toEqual({ status: 'unreadable' });
+  await phone.store.erase();
+  expect(await phone.storage.getAllKeys()).toEqual(['evendraw:entitlement']);
+  await phone.store.save(afterSetup);
+  expect(await phone.relaunched().store.load()).toEqual({ status: 'ready', ledger: afterSetup });
+});
+
 test.each([
   ['damaged', /year:2026/, DAMAGE['cut in half']],
   ['damaged', ROOTS, DAMAGE['cut in half']],
