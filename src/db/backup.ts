@@ -8,8 +8,12 @@ import { dateSchema } from './format/schema';
 import { FORMAT_VERSION } from './format/version';
 import { isLedgerKey } from './store/keys';
 
-export type BackupReading =
-  { ok: true; ledger: Ledger; madeOn: CalendarDate } | { ok: false; message: string };
+export interface Backup {
+  ledger: Ledger;
+  madeOn: CalendarDate;
+}
+
+type BackupReading = ({ ok: true } & Backup) | { ok: false; message: string };
 
 interface ChosenFile {
   name: string;
