@@ -1,7 +1,29 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/ui/layout/Screen';
+import { HiddenYears } from '@/components/ledger/HiddenYears';
+import { ListScreen } from '@/components/ui/layout/Screen';
+import { Notice } from '@/components/ui/Notice';
+import { isWithin, yearSpan } from '@/domain/dates';
+import { recordedYears } from '@/domain/yearPlan/yearPlans';
+import { useAccess } from '@/providers/EntitlementProvider';
+import { useLedger } from '@/providers/LedgerProvider';
+
+import { YearCard } from '../components/YearCard';
 
 export function HistoryScreen(): ReactNode {
-  return <Screen kind="page" title="History" />;
+  const { isPro, dates } = useAccess();
+  const years = recordedYears(useLedger()).filter((year) => isWithin(yearSpan(year).from, dates));
+  return (
+    <ListScreen
+      title="History"
+      data={years}
+      keyExtractor={String}
+      renderItem={({ item }) => <YearCard year={item} />}
+    >
+      {!isPro && <HiddenYears />}
+      {isPro && years.length === 1 && (
+        <Notice text="This is your first year. Each new year will be added here." />
+      )}
+    </ListScreen>
+  );
 }

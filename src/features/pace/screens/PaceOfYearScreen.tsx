@@ -1,7 +1,17 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { HiddenYears } from '@/components/ledger/HiddenYears';
 import { Screen } from '@/components/ui/layout/Screen';
+import { isWithin, yearSpan } from '@/domain/dates';
+import { useAccess } from '@/providers/EntitlementProvider';
 
-export function PaceOfYearScreen(): ReactNode {
-  return <Screen kind="page" title="Pace" />;
+import { YearPace } from '../components/YearPace';
+
+export function PaceOfYearScreen({
+  route,
+}: StaticScreenProps<ReactNavigation.RootParamList['PaceOfYear']>): ReactNode {
+  const { year } = route.params;
+  const isShown = isWithin(yearSpan(year).from, useAccess().dates);
+  return <Screen title={`Pace in ${year}`}>{isShown ? <YearPace year={year} /> : <HiddenYears />}</Screen>;
 }
