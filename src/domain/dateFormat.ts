@@ -9,6 +9,8 @@ export interface DateFormat {
   readonly monthFirst: boolean;
   /** June 15, 2027 */
   fullDate: WriteDate;
+  /** Jun 15, 2027 */
+  mediumDate: WriteDate;
   /** June 15 */
   dayAndMonth: WriteDate;
   /** Jun 15 */
@@ -31,6 +33,7 @@ export function createDateFormat(regionCode: string | null): DateFormat {
   return {
     monthFirst,
     fullDate: as('MMMM d, y', 'd MMMM y'),
+    mediumDate: as('MMM d, y', 'd MMM y'),
     dayAndMonth: as('MMMM d', 'd MMMM'),
     shortDate: as('MMM d', 'd MMM'),
     weekdayDate: as('EEEE, MMMM d', 'EEEE d MMMM'),
