@@ -1,0 +1,28 @@
+import type { DateSpan } from '@/domain/dates';
+import type { CalendarDate } from '@/domain/model';
+import { countOf } from '@/domain/plural';
+import type { Report, ReportRow } from '@/domain/reports/report';
+import type { Format } from '@/providers/FormatProvider';
+
+type WriteDate = (date: CalendarDate) => string;
+
+export function spanInWords({ from, to }: DateSpan, writeDate: WriteDate): string {
+  return `${writeDate(from)} to ${writeDate(to)}`;
+}
+
+/** The user's note, after the label of an opening total. */
+export function rowNote({ covers, note }: ReportRow, writeDate: WriteDate): string {
+  return [covers && `Total from ${spanInWords(covers, writeDate)}`, note].filter(Boolean).join('. ');
+}
+
+/** What a reader must know before taking the totals for the whole year's. Empty when there is nothing. */
+export function coverageNote({ period, madeOn, recordsBeginOn, rows }: Report, format: Format): string {
+  const ahead = rows.filter((row) => row.date > madeOn).length;
+  return [
+    period.from < recordsBeginOn && `Nothing is recorded before ${format.fullDate(recordsBeginOn)}.`,
+    madeOn <= period.to && `This year ${madeOn < period.from ? 'has not begun' : 'is not over'} yet.`,
+    ahead > 0 && `The totals include ${countOf(ahead, 'withdrawal')} dated after ${format.fullDate(madeOn)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
