@@ -25,6 +25,8 @@ export interface TextFieldProps extends InputOptions {
   aside?: string;
   prefix?: string;
   suffix?: string;
+  /** A thumb-sized key at the end of the box. */
+  accessory?: ReactNode;
   hint?: string;
   error?: string;
   /** For the one figure that a form is about. */
@@ -44,6 +46,7 @@ export function TextField({
   aside,
   prefix = '',
   suffix = '',
+  accessory,
   hint,
   error,
   large,
@@ -57,7 +60,7 @@ export function TextField({
   useAnnouncement(error && `${label}: ${error}`);
 
   const variant = large ? 'headline' : 'body';
-  const room = lineWidth - 2 * BOX_INSET - SPACE.sm;
+  const room = lineWidth - 2 * BOX_INSET - SPACE.sm - (accessory ? SIZE.target : 0);
   const maxSize = input.multiline
     ? undefined
     : room / widthInEms(prefix + (input.value || input.placeholder || '') + suffix);
@@ -105,6 +108,7 @@ export function TextField({
             {...input}
           />
           {affix(suffix)}
+          {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
         </Surface>
       </View>
       {note ? (
@@ -143,6 +147,7 @@ const createStyles = ({ palette }: Theme) =>
       borderColor: palette.tile.danger,
     },
     affix: { flexShrink: 0 },
+    accessory: { marginLeft: SPACE.xs, marginRight: BORDER - SPACE.md },
     input: {
       flex: 1,
       minWidth: 0,
