@@ -6,7 +6,7 @@ import { SPACE } from '@/theme/tokens';
 
 import { Surface } from '../ui/Surface';
 import { Text } from '../ui/Text';
-import { type Pen, Trace } from './marks';
+import { Dot, type Pen, Trace } from './marks';
 
 /** The height of a key's drawing, and its width unless it shows a line. */
 export const SWATCH = 16;
@@ -42,6 +42,14 @@ export function LineKey({ label, pen }: { label: string; pen: Pen }): ReactNode 
   return (
     <LegendKey label={label} width={LINE_SWATCH}>
       <Trace points={[2, LINE_SWATCH - 3].map((x) => [x, SWATCH / 2])} pen={pen} />
+    </LegendKey>
+  );
+}
+
+export function DotKey({ label }: { label: string }): ReactNode {
+  return (
+    <LegendKey label={label}>
+      <Dot at={[SWATCH / 2, SWATCH / 2]} />
     </LegendKey>
   );
 }

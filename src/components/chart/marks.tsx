@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
+
+import { useTheme } from '@/providers/ThemeProvider';
 
 import { useSurface } from '../ui/Surface';
 import { ChartText } from './ChartText';
@@ -31,6 +33,12 @@ export function Trace({ points, pen }: { points: Point[]; pen: Pen }): ReactNode
       {...PATTERNS[pen.pattern]}
     />
   );
+}
+
+/** Marks the one moment that a chart is about. */
+export function Dot({ at: [x, y] }: { at: Point }): ReactNode {
+  const { accent, tile } = useTheme().palette;
+  return <Circle cx={x} cy={y} r={6} fill={accent.fill} stroke={tile.emphasis} strokeWidth={2.5} />;
 }
 
 /** A label inside a plot. Given a colour, it is outlined in it. */

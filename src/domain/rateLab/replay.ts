@@ -51,6 +51,17 @@ export function replay(rate: Rate, { years, stockShare, fee }: Retirement): Repl
   };
 }
 
+/** Gathers ascending years into unbroken runs. */
+export function runsOf(years: number[]): { from: number; to: number }[] {
+  const runs: { from: number; to: number }[] = [];
+  for (const year of years) {
+    const run = runs.at(-1);
+    if (run?.to === year - 1) run.to = year;
+    else runs.push({ from: year, to: year });
+  }
+  return runs;
+}
+
 function liveThrough(growth: number[], start: number, years: number, withdrawal: number): Period {
   const balances = [1];
   let balance = 1;

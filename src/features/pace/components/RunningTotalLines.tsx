@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { Circle } from 'react-native-svg';
 
 import { useChartType } from '@/components/chart/ChartText';
 import { boxAround, placeLabels } from '@/components/chart/labels';
-import { Legend, LegendKey, LineKey, SWATCH } from '@/components/chart/Legend';
-import { Tag, Trace } from '@/components/chart/marks';
+import { DotKey, Legend, LineKey } from '@/components/chart/Legend';
+import { Dot, Tag, Trace } from '@/components/chart/marks';
 import type { PlotArea } from '@/components/chart/Plot';
 import { linearScale, type Point } from '@/components/chart/scales';
 import { dayOf, monthOf, monthSpan, yearOf } from '@/domain/dates';
@@ -76,7 +75,7 @@ export function RunningTotalLines({
       {figures.map(({ text, box }, index) => (
         <Tag key={index} text={text} box={box} />
       ))}
-      {isThisYear && <TodayDot at={now} />}
+      {isThisYear && <Dot at={now} />}
     </>
   );
 }
@@ -89,19 +88,8 @@ export function RunningTotalLegend({ progress }: { progress: YearProgress }): Re
       {progress.taken.length > 0 && <LineKey label="Taken" pen={pens.taken} />}
       {progress.expected.length > 0 && <LineKey label="Planned" pen={pens.planned} />}
       {Boolean(progress.allowance) && <LineKey label="Even pace" pen={pens.even} />}
-      {isThisYear && (
-        <LegendKey label="Today">
-          <TodayDot at={[SWATCH / 2, SWATCH / 2]} />
-        </LegendKey>
-      )}
+      {isThisYear && <DotKey label="Today" />}
     </Legend>
-  );
-}
-
-function TodayDot({ at: [x, y] }: { at: Point }): ReactNode {
-  const { palette } = useTheme();
-  return (
-    <Circle cx={x} cy={y} r={6} fill={palette.accent.fill} stroke={palette.tile.emphasis} strokeWidth={2.5} />
   );
 }
 
