@@ -1,4 +1,5 @@
-import type { Reminder, Reminders } from '@/services/types';
+import type { Reminder } from '@/domain/reminders';
+import type { Reminders } from '@/services/types';
 
 import { createSwitchboard, type Switchboard } from './switchboard';
 

@@ -2,9 +2,10 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { createQueue } from '@/db/queue';
+import type { Reminder } from '@/domain/reminders';
 import { dayOf, monthOf, yearOf } from '@/domain/dates';
 
-import type { Clock, Reminder, Reminders } from './types';
+import type { Clock, Reminders } from './types';
 
 const HOUR = 9;
 const CHANNEL = 'reminders';

@@ -4,6 +4,7 @@ import type { HostInstance } from 'react-native';
 import type { KeyValueStorage } from '@/db/types';
 import type { DateSpan } from '@/domain/dates';
 import type { CalendarDate } from '@/domain/model';
+import type { Reminder } from '@/domain/reminders';
 
 import type { Billing } from './billing/types';
 
@@ -66,12 +67,6 @@ export interface FaceScan {
 
 export interface AppSwitcher {
   setContentHidden(hidden: boolean): Promise<void>;
-}
-
-export interface Reminder {
-  /** It shows at 09:00 on this day. */
-  date: CalendarDate;
-  text: string;
 }
 
 export interface Reminders {
