@@ -11,6 +11,8 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
 import { MessageProvider } from '@/components/ui/messages/MessageProvider';
 import { QuestionHost } from '@/components/ui/overlay/QuestionHost';
+import { LockGate } from '@/features/lock/components/LockGate';
+import { ReminderScheduler } from '@/features/reminders/components/ReminderScheduler';
 import { RootStack } from '@/navigation/RootStack';
 import { AppProviders } from '@/providers/AppProviders';
 import { useStoredLedger } from '@/providers/LedgerProvider';
@@ -23,7 +25,10 @@ export function App({ services }: { services: Services }): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <AppProviders services={services}>{(fontsLoaded || fontError) && <Shell />}</AppProviders>
+        <AppProviders services={services}>
+          {(fontsLoaded || fontError) && <Shell />}
+          <ReminderScheduler />
+        </AppProviders>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
@@ -33,13 +38,15 @@ function Shell(): ReactNode {
   const { status } = useStoredLedger();
   useEffect(() => hideSplash(), []);
   return (
-    <MessageProvider>
-      {/* Keyed, so that no screen or dialog outlives the ledger it was showing. */}
-      <CrashBoundary key={status}>
-        <QuestionHost>
-          <RootStack />
-        </QuestionHost>
-      </CrashBoundary>
-    </MessageProvider>
+    <LockGate>
+      <MessageProvider>
+        {/* Keyed, so that no screen or dialog outlives the ledger it was showing. */}
+        <CrashBoundary key={status}>
+          <QuestionHost>
+            <RootStack />
+          </QuestionHost>
+        </CrashBoundary>
+      </MessageProvider>
+    </LockGate>
   );
 }

@@ -1,6 +1,6 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { AccountFormScreen } from '@/features/accounts/screens/AccountFormScreen';
 import { UpdateBalancesScreen } from '@/features/accounts/screens/UpdateBalancesScreen';
@@ -8,9 +8,11 @@ import { BackupScreen } from '@/features/backup/screens/BackupScreen';
 import { RecoveryScreen } from '@/features/backup/screens/RecoveryScreen';
 import { RestoreBackupScreen } from '@/features/backup/screens/RestoreBackupScreen';
 import { HistoryScreen } from '@/features/history/screens/HistoryScreen';
+import { useLock } from '@/features/lock/hooks/useLock';
 import { MinimumScreen } from '@/features/minimums/screens/MinimumScreen';
 import { PaceOfYearScreen } from '@/features/pace/screens/PaceOfYearScreen';
 import { PaywallScreen } from '@/features/paywall/screens/PaywallScreen';
+import { useReminderTaps } from '@/features/reminders/hooks/useReminderTaps';
 import { ReportsScreen } from '@/features/reports/screens/ReportsScreen';
 import { CurrencyScreen } from '@/features/settings/screens/CurrencyScreen';
 import { LegalScreen } from '@/features/settings/screens/LegalScreen';
@@ -35,9 +37,18 @@ export function RootStack(): ReactNode {
   const { status } = useStoredLedger();
   const { fill } = useTheme().palette.page;
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: fill, card: fill } };
+  const navigation = useNavigationContainerRef();
+  const [isReady, setReady] = useState(false);
+  const { isCovered } = useLock();
+  useReminderTaps(navigation, isReady && !isCovered);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       {/* Every screen is a card: a native modal would be drawn above the lock. */}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {status === 'ready' ? (
