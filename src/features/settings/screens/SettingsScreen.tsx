@@ -1,7 +1,32 @@
 import type { ReactNode } from 'react';
 
+import { Group } from '@/components/ui/Group';
 import { Screen } from '@/components/ui/layout/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 
-export function SettingsScreen(): ReactNode {
-  return <Screen kind="tab" title="Settings" />;
+import { AboutSection } from '../components/AboutSection';
+import { AllowanceSection } from '../components/AllowanceSection';
+import { DeleteDataRow } from '../components/DeleteDataRow';
+import { DisplaySection } from '../components/DisplaySection';
+import { RecordsSection } from '../components/RecordsSection';
+
+/** The parts that belong to other features. */
+type SettingsScreenProps = Record<'plan' | 'reminders' | 'lock', ReactNode>;
+
+export function SettingsScreen({ plan, reminders, lock }: SettingsScreenProps): ReactNode {
+  return (
+    <Screen kind="tab" title="Settings">
+      {plan}
+      <DisplaySection />
+      <AllowanceSection />
+      <RecordsSection />
+      <SectionTitle title="On this phone" />
+      {reminders}
+      {lock}
+      <AboutSection />
+      <Group>
+        <DeleteDataRow />
+      </Group>
+    </Screen>
+  );
 }
