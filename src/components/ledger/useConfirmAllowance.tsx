@@ -6,7 +6,7 @@ import { FigureTiles } from '../ui/FigureTiles';
 import { useAsk } from '../ui/overlay/QuestionHost';
 import { useYearPlan } from './useYearPlan';
 
-interface AllowanceQuestion {
+export interface AllowanceQuestion {
   title: string;
   text: string;
   /** What would change in this year's plan. */

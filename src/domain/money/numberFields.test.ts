@@ -4,6 +4,7 @@ import {
   balanceField,
   baseField,
   optionalAmountField,
+  orBlank,
   rateField,
   withdrawalAmountField,
 } from './numberFields';
@@ -145,4 +146,10 @@ describe('a rate', () => {
   ])('of growth typed as %j gives %j', (text, result) => {
     expect(read(rateField(dollars, GROWTH_RANGE), text)).toBe(result);
   });
+});
+
+test('a field that may be left blank tells blank from zero', () => {
+  const field = orBlank(balanceField(dollars));
+  expect(['', ' ', '0', ' 12.50 '].map((text) => read(field, text))).toEqual([null, null, 0, 12_50]);
+  expect(read(field, '-5')).toMatch(/cannot be negative/);
 });

@@ -36,6 +36,14 @@ export function rateField(format: MoneyFormat, { min, max }: RateRange): NumberF
   );
 }
 
+/** Left blank, it is null. */
+export function orBlank(field: NumberField): z.ZodType<number | null, z.ZodTypeDef, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(field.nullable());
+}
+
 function amountField(format: MoneyFormat, ceilingMajor: number, whenBlank: Parsed): NumberField {
   const ceiling = ceilingMajor * minorUnitsPer(format.currency);
   return typedNumber(format.parseAmount, whenBlank).pipe(

@@ -56,13 +56,16 @@ export const returnToStartOfYearTotal: LedgerChange = inOrder(
   amendThisYear((plan) => ({ base: plan.startOfYearTotal, baseSource: 'balances' })),
 );
 
+export function shiftedBase(base: Money, by: Money): Money {
+  return Math.max(0, base + by);
+}
+
 /** Moves the base by the balance of an account that was added (positive) or removed (negative). */
 export function shiftBase(by: Money): LedgerChange {
-  const shifted = (amount: Money): Money => Math.max(0, amount + by);
   return (ledger, moment) => {
     const amended = amendThisYear((plan) => ({
-      base: shifted(plan.base),
-      startOfYearTotal: shifted(plan.startOfYearTotal),
+      base: shiftedBase(plan.base, by),
+      startOfYearTotal: shiftedBase(plan.startOfYearTotal, by),
     }))(ledger, moment);
     const plan = findYearPlan(amended, yearOf(moment.today));
     return plan?.baseSource === 'custom' && plan.base > 0

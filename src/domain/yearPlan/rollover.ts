@@ -83,7 +83,8 @@ function startYearSilently(customBase: Money | null): LedgerChange {
   };
 }
 
-function isConfirmed(ledger: Ledger, today: CalendarDate): boolean {
+/** Whether today's year has a plan that needs no asking about. */
+export function isConfirmed(ledger: Ledger, today: CalendarDate): boolean {
   return findYearPlan(ledger, yearOf(today))?.unconfirmed === false;
 }
 
