@@ -1,7 +1,17 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { Screen } from '@/components/ui/layout/Screen';
+import { defaultCurrency } from '@/domain/money/currencies';
+import { FormatProvider } from '@/providers/FormatProvider';
+import { useServices } from '@/providers/ServicesProvider';
+
+import { SetupSteps } from '../components/SetupSteps';
 
 export function SetupScreen(): ReactNode {
-  return <Screen kind="tab" title="Setup" />;
+  const { locale } = useServices();
+  const [currency, setCurrency] = useState(defaultCurrency(locale.currencyCode));
+  return (
+    <FormatProvider currency={currency}>
+      <SetupSteps currency={currency} onChangeCurrency={setCurrency} />
+    </FormatProvider>
+  );
 }

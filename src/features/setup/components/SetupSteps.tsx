@@ -1,0 +1,58 @@
+import { type ReactNode, useState } from 'react';
+
+import { useRateForm } from '@/components/ledger/RateChoice';
+import { useSaveFailure } from '@/components/ledger/useSave';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/layout/Page';
+import { useTask } from '@/components/ui/useTask';
+import { totalBalance } from '@/domain/accounts';
+import { useLedgerActions } from '@/providers/LedgerProvider';
+import { useServices } from '@/providers/ServicesProvider';
+
+import { useSetupAccounts } from '../hooks/useSetupAccounts';
+import { useStep } from '../hooks/useStep';
+import { AccountsStep } from './AccountsStep';
+import { CurrencyStep, type CurrencyStepProps } from './CurrencyStep';
+import { RateStep } from './RateStep';
+import { StepHeader } from './StepHeader';
+import { SummaryStep } from './SummaryStep';
+
+const STARTING_RATE = 400;
+
+/** Holds every answer, so that none is lost between steps. */
+export function SetupSteps({ currency, onChangeCurrency }: CurrencyStepProps): ReactNode {
+  const { setUp } = useLedgerActions();
+  const { haptics } = useServices();
+  const { run, isBusy } = useTask(useSaveFailure());
+  const { step, goNext, goBack } = useStep();
+  const { form, accounts, problem } = useSetupAccounts();
+  const rateForm = useRateForm(STARTING_RATE);
+  const [isAccepted, setAccepted] = useState(false);
+
+  const answers = { currency, accounts, rate: rateForm.rate ?? STARTING_RATE };
+  const steps = [
+    { content: <CurrencyStep currency={currency} onChangeCurrency={onChangeCurrency} /> },
+    { content: <AccountsStep form={form} />, problem },
+    { content: <RateStep form={rateForm} base={totalBalance(accounts)} />, problem: rateForm.problem },
+    {
+      content: <SummaryStep answers={answers} isAccepted={isAccepted} onAccept={setAccepted} />,
+      problem: isAccepted ? undefined : 'Tick “I understand” to finish',
+    },
+  ];
+  const finish = async (): Promise<void> => {
+    if (await run(() => setUp(answers))) haptics.tick();
+  };
+  const action =
+    step === steps.length - 1 ? { label: 'Finish', onPress: finish } : { label: 'Next', onPress: goNext };
+
+  return (
+    <Page
+      // Each step starts at its top.
+      key={step}
+      header={<StepHeader step={step} count={steps.length} onBack={goBack} />}
+      footer={<Button {...action} busy={isBusy} disabledReason={steps[step]?.problem} />}
+    >
+      {steps[step]?.content}
+    </Page>
+  );
+}
