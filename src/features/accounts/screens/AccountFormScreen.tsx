@@ -1,7 +1,26 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { AccountFields } from '@/components/ledger/AccountFields';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/layout/Screen';
 
-export function AccountFormScreen(): ReactNode {
-  return <Screen kind="form" title="Add account" />;
+import { AllowanceStaysNote } from '../components/AllowanceStaysNote';
+import { useAccountEditor } from '../hooks/useAccountEditor';
+
+type Params = ReactNavigation.RootParamList['AccountForm'];
+
+export function AccountFormScreen({ route: { params } }: StaticScreenProps<Params>): ReactNode {
+  const { control, submit, isSaving } = useAccountEditor(params.id);
+  const isNew = params.id === undefined;
+  return (
+    <Screen
+      kind="form"
+      title={isNew ? 'Add account' : 'Edit account'}
+      footer={<Button label="Save" busy={isSaving} onPress={submit} />}
+    >
+      <AccountFields control={control} index={0} isNew={isNew} />
+      {!isNew && <AllowanceStaysNote />}
+    </Screen>
+  );
 }
