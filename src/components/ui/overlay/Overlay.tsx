@@ -42,6 +42,11 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+export function useIsOverlayOpen(): boolean {
+  const [openIds] = useStack();
+  return openIds.length > 0;
+}
+
 /** Shows while it is mounted. Its children see the app's providers, but not those of their screen. */
 export function Overlay(props: PropsWithChildren<OverlayProps>): ReactNode {
   const id = useId();
