@@ -21,7 +21,9 @@ export function standingSentence(
   if (allowance === null) return `No allowance was set for ${year}, so there is no pace to compare with.`;
   if (year < yearOf(today)) return `The year ended ${againstAllowance(withdrawn, allowance, format)}.`;
   const pace = paceSentence(paceOn(today, allowance, withdrawn), format);
-  return postdated > 0 ? `${pace} This counts ${format.money(postdated)} logged for later dates.` : pace;
+  return postdated > 0
+    ? `${pace} Your total includes ${format.money(postdated)} logged for later dates.`
+    : pace;
 }
 
 /** Where the regular withdrawals will leave the year. */

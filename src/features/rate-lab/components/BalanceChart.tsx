@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useChartType } from '@/components/chart/ChartText';
 import { boxAround, placeLabels } from '@/components/chart/labels';
+import { Legend, LineKey } from '@/components/chart/Legend';
 import { type Pen, Tag, Trace } from '@/components/chart/marks';
 import { Picture } from '@/components/chart/Picture';
 import { Plot, type PlotArea } from '@/components/chart/Plot';
@@ -32,6 +33,8 @@ const TICK_COUNTS = [6, 3, 2];
 const LABEL_ALONG = 0.7;
 
 export function BalanceChart({ base, series, years, startYear = 0, summary }: BalanceChartProps): ReactNode {
+  const { palette } = useTheme();
+  const format = useFormat();
   const highest = base * Math.max(...series.flatMap(({ balances }) => balances));
   const labellings = TICK_COUNTS.map((most) =>
     roundTicks(years, most).map((at) => ({ at, text: String(startYear + at) })),
@@ -46,6 +49,12 @@ export function BalanceChart({ base, series, years, startYear = 0, summary }: Ba
           Years from now
         </Text>
       )}
+      {/* Where lines run together, a label alone cannot say which is which. */}
+      <Legend>
+        {series.map(({ rate }, index) => (
+          <LineKey key={rate} label={format.percent(rate)} pen={penFor(index, palette)} />
+        ))}
+      </Legend>
     </Picture>
   );
 }

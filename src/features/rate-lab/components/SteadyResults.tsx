@@ -12,6 +12,8 @@ import { duration, inflationSentence } from '../wording';
 import { BalanceChart } from './BalanceChart';
 import { RateCard } from './RateCard';
 
+const AXIS_STEP = 5;
+
 export function SteadyResults({
   rates,
   base,
@@ -20,6 +22,7 @@ export function SteadyResults({
 }: SteadyScenario & { rates: Rate[] }): ReactNode {
   const format = useFormat();
   const estimates = rates.map((rate) => ({ rate, ...steadyEstimate(rate, growth, inflation) }));
+  const longest = Math.max(...estimates.map(({ balances }) => balances.length - 1));
   const spoken = estimates.map(
     (estimate) => `At ${format.percent(estimate.rate)} it lasts ${duration(estimate)}.`,
   );
@@ -42,7 +45,7 @@ export function SteadyResults({
         <BalanceChart
           base={base}
           series={estimates}
-          years={HORIZON_YEARS}
+          years={Math.ceil(longest / AXIS_STEP) * AXIS_STEP}
           summary={`Chart of the balance. ${spoken.join(' ')}`}
         />
       </Tile>
