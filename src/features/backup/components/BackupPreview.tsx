@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { Figure, spokenFigure } from '@/components/ui/Figure';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Backup } from '@/db/backup';
 import type { StoredLedger } from '@/db/types';
@@ -43,9 +44,9 @@ export function BackupPreview({
   const { status } = useStoredLedger();
   const present = useLedgerIfReady();
   const { replaceWith, isReplacing } = useReplaceRecords();
-  const made = `This backup is from ${format.fullDate(madeOn)}.`;
+  const made = { label: 'Backup made on', value: format.fullDate(madeOn), note: REPLACES[status] };
   const leftOut = present ? withdrawalsLeftOut(present, ledger) : 0;
-  useAnnouncement(made);
+  useAnnouncement(spokenFigure(made));
 
   const restore = (): void =>
     replaceWith(asBackedUpOn(ledger, madeOn), {
@@ -60,7 +61,9 @@ export function BackupPreview({
       title="Restore from a backup"
       footer={<Button label="Restore this backup" busy={isReplacing} onPress={restore} />}
     >
-      <Text>{`${made} ${REPLACES[status]}`}</Text>
+      <Tile ground="brand">
+        <Figure {...made} />
+      </Tile>
       {leftOut > 0 && (
         <Notice
           ground="caution"

@@ -14,19 +14,26 @@ export function PutBackSection({ earlier, present }: { earlier: Ledger; present:
     replaceWith(earlier, {
       title: 'Put back the earlier records?',
       text: 'They change places with the records on this phone, so you can switch again.',
-      content: <RecordsComparison incomingTitle="Earlier" incoming={earlier} present={present} />,
+      content: (
+        <RecordsComparison
+          incomingTitle="Earlier"
+          incoming={earlier}
+          present={present}
+          shown={['Total balance', 'Withdrawals']}
+        />
+      ),
       label: 'Put them back',
       done: 'Your earlier records are back.',
     });
 
   return (
     <>
-      <SectionTitle title="Changed your mind?" />
+      <SectionTitle title="Before your last restore" />
       <Group>
         <Row
           icon="rotate-ccw"
           title="Put back earlier records"
-          detail="The records that your last restore replaced are still on this phone."
+          detail="The records that it replaced are still on this phone."
           onPress={putBack}
         />
       </Group>

@@ -10,20 +10,26 @@ import { useTheme } from '@/providers/ThemeProvider';
 import { SPACE } from '@/theme/tokens';
 import { typeStyle, widthInEms } from '@/theme/typography';
 
-import { FACTS, useFacts } from '../hooks/useFacts';
+import { type Fact, FACTS, useFacts } from '../hooks/useFacts';
 import { RecordsSummary } from './RecordsSummary';
 
 interface RecordsComparisonProps {
   incomingTitle: string;
   incoming: Ledger;
   present: Ledger;
+  shown?: readonly Fact[];
 }
 
 const PRESENT_TITLE = 'On this phone';
 const NARROWEST_COLUMN_EMS = 7;
 
 /** Incoming records beside those they would replace, or above them where two columns do not fit. */
-export function RecordsComparison({ incomingTitle, incoming, present }: RecordsComparisonProps): ReactNode {
+export function RecordsComparison({
+  incomingTitle,
+  incoming,
+  present,
+  shown = FACTS,
+}: RecordsComparisonProps): ReactNode {
   const { textScale } = useTheme();
   const columnWidth = (useSurface().lineWidth - 2 * SPACE.lg - SPACE.md) / 2;
   const after = useFacts(incoming);
@@ -33,8 +39,8 @@ export function RecordsComparison({ incomingTitle, incoming, present }: RecordsC
   if (Math.max(NARROWEST_COLUMN_EMS, ...amountEms) * typeStyle('label', textScale).fontSize > columnWidth) {
     return (
       <>
-        <RecordsSummary title={incomingTitle} ledger={incoming} />
-        <RecordsSummary title={PRESENT_TITLE} ledger={present} />
+        <RecordsSummary title={incomingTitle} ledger={incoming} shown={shown} />
+        <RecordsSummary title={PRESENT_TITLE} ledger={present} shown={shown} />
       </>
     );
   }
@@ -43,7 +49,7 @@ export function RecordsComparison({ incomingTitle, incoming, present }: RecordsC
       <Tile ground="brand" aria-hidden style={styles.row}>
         <Columns width={columnWidth} texts={[incomingTitle, PRESENT_TITLE]} />
       </Tile>
-      {FACTS.map((fact) => (
+      {shown.map((fact) => (
         <Tile
           key={fact}
           accessible

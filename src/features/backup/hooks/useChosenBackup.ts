@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useShowMessage } from '@/components/ui/messages/MessageProvider';
 import { useAsk } from '@/components/ui/overlay/QuestionHost';
 import { useTask } from '@/components/ui/useTask';
 import { type Backup, readBackup } from '@/db/backup';
@@ -14,6 +15,7 @@ interface ChosenBackup {
 export function useChosenBackup(): ChosenBackup {
   const { files } = useServices();
   const ask = useAsk();
+  const showMessage = useShowMessage();
   const [backup, setBackup] = useState<Backup>();
 
   const refuse = (reason: string): void => {
@@ -26,6 +28,8 @@ export function useChosenBackup(): ChosenBackup {
   );
 
   const choose = async (): Promise<void> => {
+    // What happened on an earlier screen would read as news of this file.
+    showMessage(undefined);
     const file = await files.pick();
     if (!file) return;
     const reading = await readBackup(file);

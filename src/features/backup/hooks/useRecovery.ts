@@ -3,6 +3,7 @@ import { useTask } from '@/components/ui/useTask';
 import type { Salvage } from '@/db/types';
 import type { Ledger } from '@/domain/model';
 import { useLedgerActions } from '@/providers/LedgerProvider';
+import { useServices } from '@/providers/ServicesProvider';
 
 import { useReplaceRecords } from './useReplaceRecords';
 import { useUnopenedData } from './useUnopenedData';
@@ -17,6 +18,7 @@ interface Recovery {
 
 export function useRecovery(): Recovery {
   const actions = useLedgerActions();
+  const { files } = useServices();
   const ask = useAsk();
   const { shareCopy, confirmLoss } = useUnopenedData();
   const { replaceWith } = useReplaceRecords();
@@ -45,7 +47,7 @@ export function useRecovery(): Recovery {
       text: 'Every record on this phone will be deleted, including any that are intact. This cannot be undone. You keep your purchases and any backup files.',
       answers: [{ value: 'yes', label: 'Delete everything', kind: 'danger' }],
     });
-    if (isSure) await run(actions.erase);
+    if (isSure) await run(() => files.clearCache().then(actions.erase));
   };
 
   const openIntact: Recovery['openIntact'] = ({ ledger, lostYears, mayLackLastChange }) => {

@@ -33,7 +33,7 @@ export function useSaveBackup(): { saveBackup: () => void; isBusy: boolean } {
       answers: [{ value: true, label: 'Yes, I saved it' }],
       cancelLabel: 'No, not yet',
     });
-    const message = 'Today’s backup is noted.';
+    const message = 'Backup saved.';
     if (isSaved && (await save(recordBackup, { message })) && navigation.isFocused()) navigation.goBack();
   };
 

@@ -11,7 +11,7 @@ interface UnopenedData {
   confirmLoss: (question: Question<'yes'>) => Promise<boolean>;
 }
 
-/** The lock screen guards only a ledger that opened. In any other, the lock counts as on unless it is seen to be off. */
+/** In data that will not open, the lock counts as on unless it is seen to be off. */
 function needsScan(stored: StoredLedger): boolean {
   if (stored.status !== 'damaged') return stored.status === 'newer' || stored.status === 'unreadable';
   const { ledger, mayLackLastChange } = stored.salvage;

@@ -39,8 +39,8 @@ export function BackupScreen(): ReactNode {
       <Group>
         <Row
           icon="upload-cloud"
-          title="Keep it off this phone"
-          detail="Save it to your cloud drive or email it to yourself. A new phone can restore it."
+          title="Where to keep it"
+          detail="Save it to a cloud drive or email it to yourself, so that you still have it if this phone is lost."
         />
       </Group>
       <Notice ground="caution" icon="eye" text="It has no password. Anyone who has the file can read it." />

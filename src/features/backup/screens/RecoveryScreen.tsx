@@ -36,7 +36,7 @@ export function RecoveryScreen(): ReactNode {
   const lastBackupOn = intact?.ledger.plan.lastBackupOn;
 
   return (
-    <Screen kind="tab" title="Recover your records">
+    <Screen kind="tab" title="Recovery">
       <Notice icon="life-buoy" text={whatHappened(stored)} />
       {intact && <SalvageReport {...intact} />}
       <Button
@@ -58,7 +58,7 @@ export function RecoveryScreen(): ReactNode {
           <Row
             icon="book-open"
             title="Open what is intact"
-            detail="Carry on without what is missing."
+            detail="Carry on with the records that can still be read."
             onPress={() => openIntact(intact)}
           />
         )}

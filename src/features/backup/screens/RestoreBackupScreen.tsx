@@ -38,7 +38,7 @@ export function RestoreBackupScreen(): ReactNode {
         <Row
           icon="file-text"
           title="Find your backup"
-          detail="Its name starts with “evendraw-backup” and has the date it was made."
+          detail="Look for “evendraw-backup” and the date it was made."
         />
         <Row
           icon="mail"
