@@ -1,7 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
 
-import type { StoredLedger } from '@/db/types';
-import { useStoredLedger } from '@/providers/LedgerProvider';
+import { useLedgerIfReady } from '@/providers/LedgerProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { onAppState } from '@/services/appState';
 
@@ -13,7 +12,7 @@ import { Cover } from './Cover';
 /** Everything that can show or say a figure goes inside. */
 export function LockGate({ children }: PropsWithChildren): ReactNode {
   const { appSwitcher, clock, faceScan } = useServices();
-  const isOn = isLockOn(useStoredLedger());
+  const isOn = useLedgerIfReady()?.plan.lockEnabled ?? false;
   const [lock] = useState(() => createLock({ clock, faceScan }));
   const { isOwner, leftAt } = useSyncExternalStore(lock.subscribe, lock.presence);
   const isLocked = isOn && !isOwner;
@@ -35,11 +34,4 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
       {isLocked && <LockScreen />}
     </LockContext>
   );
-}
-
-// Recovery can share records that will not open, so those count as locked unless they are known not to be.
-function isLockOn(stored: StoredLedger): boolean {
-  if (stored.status === 'ready') return stored.ledger.plan.lockEnabled;
-  if (stored.status === 'damaged') return stored.salvage.ledger?.plan.lockEnabled ?? true;
-  return stored.status === 'newer';
 }

@@ -14,7 +14,7 @@ import { useServices } from '@/providers/ServicesProvider';
 
 import { useLock } from '../hooks/useLock';
 
-const ROW = { icon: 'shield', title: 'App lock', detail: 'Opens with a face scan' } as const;
+const ROW = { icon: 'shield', title: 'App lock', detail: 'Face scan to open' } as const;
 const NO_FACE = 'Needs a face scan. Set one up in your phone’s settings, and allow Evendraw to use it.';
 
 export function LockSettings(): ReactNode {

@@ -28,7 +28,7 @@ export function useUnlock(): Unlock {
       setObstacle(undefined);
       if (!(await scan('Unlock Evendraw'))) setObstacle('scanFailed');
     } else if (obstacle === 'noPasscode') {
-      // Full or damaged storage must not shut the owner out. They will be asked again next time.
+      // Full storage must not shut the owner out. They will be asked again next time.
       await change(setPreferences({ lockEnabled: false })).catch(admit);
     } else {
       setObstacle('noPasscode');

@@ -14,7 +14,7 @@ import { CORNER, SPACE } from '@/theme/tokens';
 import { type Obstacle, useUnlock } from '../hooks/useUnlock';
 
 const OBSTACLES: Record<Obstacle, string> = {
-  scanFailed: 'Still locked. Tap Unlock to try again, with your face or your phone’s passcode.',
+  scanFailed: 'Still locked. Tap Unlock to try again.',
   noPasscode:
     'This phone has no passcode now, so the lock cannot work. Once it has one, you can turn the lock on again in Settings.',
 };
@@ -34,10 +34,19 @@ export function LockScreen(): ReactNode {
     return () => listener.remove();
   }, []);
 
+  const button = (
+    <Button
+      label={obstacle === 'noPasscode' ? 'Turn off the lock' : 'Unlock'}
+      icon="unlock"
+      busy={isUnlocking}
+      onPress={unlock}
+    />
+  );
+
   return (
     <View role="main" accessibilityViewIsModal style={StyleSheet.absoluteFill}>
-      <Page>
-        <View style={styles.centre}>
+      <Page footer={button}>
+        <View tabIndex={0} style={styles.centre}>
           {!isCramped && (
             <Tile ground="hero" padding={SPACE.xxl} style={styles.badge}>
               <Icon name="lock" size={40} />
@@ -46,19 +55,13 @@ export function LockScreen(): ReactNode {
           <Text variant="title" heading={1} centred>
             Evendraw is locked
           </Text>
-          {!obstacle && (
+          {obstacle !== 'noPasscode' && !isCramped && (
             <Text tone="secondary" centred>
               Use your face or your phone’s passcode to open it.
             </Text>
           )}
         </View>
         {obstacle && <Notice announced ground="caution" text={OBSTACLES[obstacle]} />}
-        <Button
-          label={obstacle === 'noPasscode' ? 'Turn off the lock' : 'Unlock'}
-          icon="unlock"
-          busy={isUnlocking}
-          onPress={unlock}
-        />
       </Page>
     </View>
   );
