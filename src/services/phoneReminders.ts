@@ -2,8 +2,8 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { createQueue } from '@/db/queue';
-import type { Reminder } from '@/domain/reminders';
 import { dayOf, monthOf, yearOf } from '@/domain/dates';
+import type { Reminder } from '@/domain/reminders';
 
 import type { Clock, Reminders } from './types';
 

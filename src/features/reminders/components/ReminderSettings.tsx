@@ -12,7 +12,7 @@ import { useToday } from '@/providers/TodayProvider';
 
 import { useReminderSetting } from '../hooks/useReminderSetting';
 
-const ROW = { icon: 'bell', title: 'Reminders', detail: 'Monthly, around 9:00 in the morning' } as const;
+const ROW = { icon: 'bell', title: 'Reminders', detail: 'Monthly, around 9 am' } as const;
 
 export function ReminderSettings(): ReactNode {
   const { links } = useServices();

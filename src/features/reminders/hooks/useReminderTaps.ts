@@ -1,25 +1,36 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useIsOverlayOpen } from '@/components/ui/overlay/Overlay';
+import { isConfirmed } from '@/domain/yearPlan/rollover';
+import { useLedgerIfReady } from '@/providers/LedgerProvider';
 import { useServices } from '@/providers/ServicesProvider';
+import { useToday } from '@/providers/TodayProvider';
 
-/** A tapped reminder opens Log Withdrawal as soon as `canOpen` holds. A form that is already open stays as it is. */
+/** A tapped reminder opens Log Withdrawal once `canOpen` holds and the year has its plan. An open form stays as it is. */
 export function useReminderTaps(
   navigation: NavigationContainerRef<ReactNavigation.RootParamList>,
   canOpen: boolean,
 ): void {
   const { reminders } = useServices();
+  const ledger = useLedgerIfReady();
+  const today = useToday();
+  const isOverlayOpen = useIsOverlayOpen();
   const [taps, setTaps] = useState(0);
   const answeredTaps = useRef(0);
+  const hasPlan = ledger !== undefined && isConfirmed(ledger, today);
 
-  useEffect(() => reminders.onTap(() => setTaps((count) => count + 1)), [reminders]);
+  const noteTap = useEffectEvent(() => {
+    // Any question but the new year's acts on the screen under it, which must stay on top.
+    const wouldInterrupt = isOverlayOpen && hasPlan;
+    if (ledger && !wouldInterrupt) setTaps((count) => count + 1);
+  });
+  useEffect(() => reminders.onTap(() => noteTap()), [reminders]);
 
   useEffect(() => {
-    if (!canOpen || taps === answeredTaps.current) return;
+    if (!canOpen || !hasPlan || taps === answeredTaps.current) return;
     answeredTaps.current = taps;
-    const state = navigation.getRootState();
-    const isOpen = state?.routes.some(({ name }) => name === 'LogWithdrawal');
-    // Without a ledger there is no such screen.
-    if (state?.routeNames.includes('LogWithdrawal') && !isOpen) navigation.navigate('LogWithdrawal', {});
-  }, [canOpen, navigation, taps]);
+    const isOpen = navigation.getRootState()?.routes.some(({ name }) => name === 'LogWithdrawal');
+    if (!isOpen) navigation.navigate('LogWithdrawal', {});
+  }, [canOpen, hasPlan, navigation, taps]);
 }
