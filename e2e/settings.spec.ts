@@ -48,7 +48,7 @@ test('changing the currency asks first and converts nothing', async ({ phone }) 
 
   await phone.page.getByLabel('Search currencies').fill('JPY');
   await phone.page.getByRole('radio', { name: 'JPY' }).click();
-  await expect(phone.dialog()).toContainText('nothing is converted: 500 USD becomes 500 JPY');
+  await expect(phone.dialog()).toContainText('nothing is converted. 500 USD becomes 500 JPY');
   await phone.tap('Change currency');
   await phone.tab('Home');
   await phone.expectFigures({ 'Left this year': '¥20,000' });
@@ -99,7 +99,7 @@ test('Delete all data takes the typed word, and leaves only Pro behind', async (
   await phone.type('Type DELETE to confirm', 'Delete ');
   await phone.tap('Delete everything');
 
-  await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(0);
+  await expect(phone.button('Next')).toBeVisible();
   await expect(page.locator('body')).not.toContainText('3,000');
   await expectReminders(phone, 'Notifications: 0 scheduled');
   const stored = await page.evaluate(() => Object.values(localStorage).join());
@@ -112,11 +112,7 @@ test('a deletion that storage refuses says so and keeps the records', async ({ p
   await phone.tab('Settings');
   await phone.tap('Delete all data');
   await phone.type('Type DELETE to confirm', 'DELETE');
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('Full');
-    };
-  });
+  await phone.setStorageFull(true);
   await phone.tap('Delete everything');
   await expect(phone.dialog('Not deleted')).toBeVisible();
   await page.reload();

@@ -11,7 +11,7 @@ export const LEGAL_PAGES: Record<LegalPageName, { title: string; parts: Record<s
     parts: {
       'Not advice': DISCLAIMER,
       'Check what matters':
-        'Every figure comes from what you enter. Check required minimums and tax figures with your provider or tax office before you rely on them.',
+        'Check required minimums and tax figures with your provider or tax office before you rely on them.',
     },
   },
   terms: {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Group } from '@/components/ui/Group';
+import { useEntitlement } from '@/providers/EntitlementProvider';
 import { PRODUCT_IDS } from '@/services/billing/catalog';
 import type { Product, ProductId } from '@/services/billing/types';
 
@@ -15,6 +16,7 @@ interface PlanChoicesProps {
 }
 
 export function PlanChoices({ products, chosen, onChoose }: PlanChoicesProps): ReactNode {
+  const { isPro, productId } = useEntitlement();
   return (
     <Group radioLabel="Plan">
       {PRODUCT_IDS.map((id) => {
@@ -26,7 +28,7 @@ export function PlanChoices({ products, chosen, onChoose }: PlanChoicesProps): R
             role="radio"
             title={PLANS[id].title}
             value={product && priceWithPeriod(product)}
-            detail={product?.trialLabel ?? PLANS[id].detail}
+            detail={isPro && id === productId ? 'Your plan now' : (product?.trialLabel ?? PLANS[id].detail)}
             checked={id === chosen}
             onPress={() => onChoose(id)}
           />

@@ -21,7 +21,7 @@ export function CurrencyScreen(): ReactNode {
     const { name } = requireCurrency(code);
     const isConfirmed = await ask({
       title: `Change to ${name}?`,
-      text: `Your figures stay the same and nothing is converted: 500 ${format.currency} becomes 500 ${code}.`,
+      text: `Your figures stay the same and nothing is converted.\n500 ${format.currency} becomes 500 ${code}.`,
       answers: [{ value: true, label: 'Change currency' }],
     });
     const message = `The currency is now ${name}.`;
