@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 
 import { type Access, accessTo } from '@/domain/access';
+import type { CalendarDate } from '@/domain/model';
 import type { Entitlement } from '@/services/billing/types';
 
 import { useLedger } from './LedgerProvider';
@@ -12,7 +13,7 @@ import { useToday } from './TodayProvider';
 const ENTITLEMENT_KEY = ['entitlement'];
 
 interface CurrentEntitlement extends Entitlement {
-  /** False until the store has been asked since launch. What cannot be undone waits for it. */
+  /** False until the store has been asked today. What cannot be undone waits for it. */
   isChecked: boolean;
 }
 
@@ -28,7 +29,8 @@ export function EntitlementProvider({ children }: PropsWithChildren): ReactNode 
     queryKey: ENTITLEMENT_KEY,
     queryFn: () => billing.getEntitlement(),
   });
-  const [isChecked, setChecked] = useState(false);
+  const [checkedOn, setCheckedOn] = useState<CalendarDate>();
+  const isChecked = checkedOn === today;
   const isLoaded = entitlement !== undefined;
 
   useEffect(
@@ -39,7 +41,7 @@ export function EntitlementProvider({ children }: PropsWithChildren): ReactNode 
   // The stores send nothing when a subscription simply runs out, so ask each day and on each return.
   useEffect(() => {
     if (!isLoaded) return undefined;
-    const refresh = (): void => void billing.refresh().then(() => setChecked(true));
+    const refresh = (): void => void billing.refresh().then(() => setCheckedOn(today));
     refresh();
     return clock.onJump(refresh);
   }, [billing, clock, isLoaded, today]);
