@@ -2,7 +2,7 @@ import { activeAccounts, requireAccount, totalBalance } from '../accounts';
 import { sumOf } from '../arithmetic';
 import { inOrder, type LedgerChange, Refusal, withPlan } from '../change';
 import { ALL_TIME, yearOf, yearSpan } from '../dates';
-import type { Account, Ledger, Money, Rate, Withdrawal, YearPlan } from '../model';
+import type { Account, CalendarDate, Ledger, Money, Rate, Withdrawal, YearPlan } from '../model';
 import { sidesOf } from '../withdrawals/balanceEffects';
 import { withdrawalsIn } from '../withdrawals/totals';
 import { findYearPlan, withYearPlan } from './yearPlans';
@@ -67,11 +67,23 @@ export function shiftBase(by: Money): LedgerChange {
       base: shiftedBase(plan.base, by),
       startOfYearTotal: shiftedBase(plan.startOfYearTotal, by),
     }))(ledger, moment);
-    const plan = findYearPlan(amended, yearOf(moment.today));
-    return plan?.baseSource === 'custom' && plan.base > 0
-      ? withPlan(amended, { customBase: plan.base })
-      : amended;
+    const customBase = ownBase(amended, moment.today);
+    return customBase ? withPlan(amended, { customBase }) : amended;
   };
+}
+
+/** Makes later years start as this one did. A base raised by inflation counts as a custom amount. */
+export const rememberBaseChoice: LedgerChange = (ledger, moment) => {
+  const customBase = ownBase(ledger, moment.today);
+  return customBase
+    ? withPlan(ledger, { baseMode: 'custom', customBase })
+    : stopUsingCustomBase(ledger, moment);
+};
+
+/** This year's base, unless it came from the balances. */
+function ownBase(ledger: Ledger, today: CalendarDate): Money | undefined {
+  const plan = findYearPlan(ledger, yearOf(today));
+  return plan?.baseSource === 'balances' ? undefined : plan?.base;
 }
 
 /** Whether this account's balance is lower, or for a move higher, by an entry that happened after the plan. */
