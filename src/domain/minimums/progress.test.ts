@@ -169,6 +169,16 @@ describe('a minimum that was missed by 4,000.00', () => {
   });
 });
 
+test('a shortfall that is never made up is passed on for five years', () => {
+  const years = [2027, 2028, 2029, 2030, 2031, 2032, 2033].flatMap((year) => [
+    owes('a', 10_000_00, { deadline: `${year}-12-31` }),
+    takes('a', year === 2027 ? 9_000_00 : 10_000_00, `${year}-06-01`),
+  ]);
+  const ledger = changed(withTypes('IRA'), START, ...years);
+  expect(remaining(ledger, 'a', '2032-12-31')).toEqual([0, 1_000_00, 10_000_00]);
+  expect(remaining(ledger, 'a', '2033-12-31')).toEqual([0]);
+});
+
 test('inherited IRAs each pay their own', () => {
   const inherited = { ownerId: INHERITED.id };
   const changes = [

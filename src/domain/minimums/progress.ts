@@ -34,6 +34,9 @@ interface Tally {
 /** For this long after its deadline, a missed minimum is shown and is paid first. */
 export const MONTHS_TO_MAKE_UP = 12;
 
+// Making up one shortfall can cause the next. The chain ends here, so decades of records are never reread.
+const MONTHS_LOOKED_BACK = 60;
+
 // Money moved to one of these has left the retirement system. "Other" may be a pension, so it is not here.
 const OUTSIDE_RETIREMENT_PLANS: AccountType[] = ['Brokerage', 'Cash', 'TFSA', 'ISA'];
 
@@ -46,7 +49,7 @@ export function amountTowardsMinimum(ledger: Ledger, payment: Payment): Money {
 
 export function progressOf(ledger: Ledger, pool: MinimumPool, today: CalendarDate): MinimumProgress {
   let earlier: Tally = { contributions: [], questions: [] };
-  for (const each of poolsBefore(ledger, pool)) {
+  for (const each of poolsBefore(ledger, pool, today)) {
     const open = since(earlier, each.periodStart);
     const { contributions, questions } = tally(ledger, each, open, today);
     earlier = {
@@ -81,6 +84,9 @@ function tally(ledger: Ledger, pool: MinimumPool, earlier: Tally, today: Calenda
   const periodEnd = yearFrom(pool.periodStart).to;
   const isOwn = ({ entry }: OpeningQuestion): boolean => includesAccount(pool, entry.accountId);
 
+  const claimed = new Map<string, Money>();
+  for (const { id, amount } of earlier.contributions) claimed.set(id, (claimed.get(id) ?? 0) + amount);
+
   const questions = earlier.questions.filter(isOwn);
   const contributions: Contribution[] = [];
   let owed = pool.required;
@@ -93,8 +99,7 @@ function tally(ledger: Ledger, pool: MinimumPool, earlier: Tally, today: Calenda
       const { id, date, accountId } = entry;
       if (date > today || !includesAccount(pool, accountId) || isAsked(id)) continue;
 
-      const claimed = total(earlier.contributions.filter((claim) => claim.id === id));
-      const available = Math.max(0, amountTowardsMinimum(ledger, entry) - claimed);
+      const available = Math.max(0, amountTowardsMinimum(ledger, entry) - (claimed.get(id) ?? 0));
       // Past its own year a minimum takes only what it is owed. The rest belongs to the next one.
       const amount = date > periodEnd ? Math.min(available, owed) : available;
       owed = Math.max(0, owed - amount);
@@ -106,11 +111,13 @@ function tally(ledger: Ledger, pool: MinimumPool, earlier: Tally, today: Calenda
 }
 
 /** The earlier minimums of this pool's accounts, and of any that were pooled with those. Earliest first. */
-function poolsBefore(ledger: Ledger, pool: MinimumPool): MinimumPool[] {
+function poolsBefore(ledger: Ledger, pool: MinimumPool, today: CalendarDate): MinimumPool[] {
+  const oldest = plusMonths(today, -MONTHS_LOOKED_BACK);
   const linked = new Set(pool.accounts.map(({ id }) => id));
   const pools: MinimumPool[] = [];
   for (const each of minimumPools(ledger).reverse()) {
-    if (each.periodStart >= pool.periodStart || !each.accounts.some(({ id }) => linked.has(id))) continue;
+    const isEarlier = each.periodStart < pool.periodStart && each.deadline >= oldest;
+    if (!isEarlier || !each.accounts.some(({ id }) => linked.has(id))) continue;
     each.accounts.forEach(({ id }) => linked.add(id));
     pools.unshift(each);
   }
