@@ -1,11 +1,11 @@
 import { yearFrom, yearOf } from '@/domain/dates';
 import type { Account, CalendarDate } from '@/domain/model';
+import { yearName } from '@/domain/reports/years';
 import type { Format } from '@/providers/FormatProvider';
 
 /** "2027", or "2027–28" for a period that crosses New Year. */
 export function periodName(periodStart: CalendarDate): string {
-  const { from, to } = yearFrom(periodStart);
-  return yearOf(from) === yearOf(to) ? String(yearOf(from)) : `${yearOf(from)}–${to.slice(2, 4)}`;
+  return yearName(yearFrom(periodStart));
 }
 
 /** The year is left out while it is this one. */

@@ -25,13 +25,10 @@ export function BirthDateField({ form: { control, birthDate, balance } }: { form
   const parts = format.monthFirst ? (['month', 'day', 'year'] as const) : (['day', 'month', 'year'] as const);
   const isFilledIn = value.day !== '' && value.month !== '' && value.year.length >= YEAR_DIGITS;
   const hasMovedOn = isTouched && balance !== undefined;
+  const message = isSubmitted || isFilledIn || hasMovedOn ? error?.message : undefined;
 
   return (
-    <Fieldset
-      label="Birth date"
-      hint={birthDate && `That is ${format.fullDate(birthDate)}`}
-      error={isSubmitted || isFilledIn || hasMovedOn ? error?.message : undefined}
-    >
+    <Fieldset label="Birth date" hint={birthDate && `That is ${format.fullDate(birthDate)}`} error={message}>
       <View style={styles.boxes}>
         {parts.map((part, index) => (
           <View key={part} style={styles.box}>
@@ -40,6 +37,8 @@ export function BirthDateField({ form: { control, birthDate, balance } }: { form
               label={LABELS[part]}
               inputMode="numeric"
               value={value[part]}
+              // Each box is outlined, and the one message stands under all three.
+              error={message && ''}
               onBlur={part === 'year' ? onBlur : undefined}
               onChangeText={(text) => onChange({ ...value, [part]: text })}
             />

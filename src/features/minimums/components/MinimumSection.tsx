@@ -30,7 +30,7 @@ export function MinimumSection({ accountId }: { accountId: string }): ReactNode 
 
   return (
     <>
-      {!account.archived && (!latest || needsFigure) && (
+      {(!latest || needsFigure) && (
         <Group>
           <Row
             icon="flag"

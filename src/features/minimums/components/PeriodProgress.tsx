@@ -54,7 +54,7 @@ export function PeriodProgress({ accountId, progress }: PeriodProgressProps): Re
         {own && (
           <Row
             title={own.working ? 'Estimate' : 'Provider’s figure'}
-            detail="See or change"
+            detail={own.working ? 'See the working' : 'Change or remove'}
             value={format.money(own.amount)}
             onPress={() => navigation.navigate('Minimum', { accountId, minimumId: own.id })}
           />

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { AmountField } from '@/components/ledger/AmountField';
 import { DateRow } from '@/components/ui/form/DateRow';
 import { Group } from '@/components/ui/Group';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { plusMonths, yearOf, yearSpan } from '@/domain/dates';
 import { periodStartFor } from '@/domain/minimums/periods';
@@ -33,8 +34,11 @@ export function ProviderFields({ control, type }: { control: MinimumControl; typ
         <DateRow label="Deadline" value={deadline.value} range={tracked} onChange={deadline.onChange} />
       </Group>
       <Text variant="caption" tone="secondary">
-        {`Withdrawals count towards it from ${format.fullDate(periodStartFor(type, deadline.value))}.`}
+        {`Withdrawals count from ${format.fullDate(periodStartFor(type, deadline.value))}.`}
       </Text>
+      {type === 'Other' && (
+        <Notice text="If this is an IRA, 401(k), RRIF or Super account, change its type and Evendraw can estimate the figure." />
+      )}
     </>
   );
 }

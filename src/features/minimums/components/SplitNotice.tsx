@@ -16,7 +16,7 @@ export function SplitNotice({ question }: { question: OpeningQuestion }): ReactN
     <>
       <Notice
         icon="help-circle"
-        text={`To track the minimum of ${name}, Evendraw needs to know how much you have taken since ${format.fullDate(question.since)}.`}
+        text={`The minimum for ${name} needs one answer: how much have you taken since ${format.dayAndMonth(question.since)}?`}
         mainAction={{ label: 'Answer', onPress: () => setAsking(true) }}
       />
       {isAsking && <OpeningSplitDialog question={question} onClose={() => setAsking(false)} />}
