@@ -125,3 +125,15 @@ test('the past is replayed, and a start year is chosen by button or by touch', a
   await phone.type('Length of retirement', '50');
   await expect(phone.heading('Starting in 1973')).toBeVisible();
 });
+
+test('the starting base follows the currency', async ({ phone, page }) => {
+  await openLab(phone);
+  await phone.tab('Settings');
+  await phone.tap('Currency');
+  await page.getByLabel('Search currencies').fill('JPY');
+  await page.getByRole('radio', { name: 'JPY' }).click();
+  await phone.tap('Change currency');
+  await phone.tab('Rate Lab');
+  await expect(phone.field('Starting base')).toHaveValue('500,000');
+  await expect(card(phone, '4%')).toContainText('¥20,000 a year');
+});
