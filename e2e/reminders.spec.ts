@@ -71,3 +71,21 @@ test('a tapped reminder neither stacks a second form nor wipes a half-typed one'
   await phone.tap('Save');
   await phone.expectFigures({ 'Left this year': '$17,000.00' });
 });
+
+test('a tapped reminder leaves an open question, and the screen under it, alone', async ({ phone }) => {
+  await phone.open({ today, ledger: withReminders, pro: true });
+  await phone.tab('Settings');
+  await phone.tap('Currency');
+  await phone.choose('Euro');
+  await phone.useDevPanel('Tap a notification');
+  await phone.tap('Change currency');
+  await expect(phone.button('Currency, Euro (EUR)')).toBeVisible();
+});
+
+test('January’s reminder opens the form once the new year has its allowance', async ({ phone }) => {
+  await phone.open({ today: '2028-01-15', ledger: withReminders, pro: true });
+  await phone.useDevPanel('Tap a notification');
+  await phone.tap('Confirm');
+  await expect(phone.field('Amount')).toBeVisible();
+  await expectReminders(phone, `2028-02-15: ${PROMPT} — $20,000.00 left this year`);
+});

@@ -57,7 +57,7 @@ export function LockScreen(): ReactNode {
           </Text>
           {obstacle !== 'noPasscode' && !isCramped && (
             <Text tone="secondary" centred>
-              Use your face or your phone’s passcode to open it.
+              Use your face or passcode to open it.
             </Text>
           )}
         </View>
