@@ -15,7 +15,7 @@ export function SalvageReport({
 }: Salvage & { ledger: Ledger }): ReactNode {
   const keptYears = Object.keys(ledger.withdrawals).join(', ');
   const kept = `${countOf(ledger.accounts.length, 'account')}, your allowances and your settings.`;
-  const keptWithdrawals = keptYears && ` ${countOf(withdrawalCount(ledger), 'withdrawal')} in ${keptYears}.`;
+  const keptWithdrawals = keptYears && `\n${countOf(withdrawalCount(ledger), 'withdrawal')} in ${keptYears}.`;
   return (
     <Group>
       <Row icon="check" title="Intact" detail={kept + keptWithdrawals} />

@@ -9,18 +9,20 @@ import { useReplaceRecords } from './useReplaceRecords';
 import { useUnopenedData } from './useUnopenedData';
 
 interface Recovery {
+  /** Records that open take this screen away, and with it any question that was to follow. */
+  reload: () => Promise<boolean>;
   tryAgain: () => void;
   shareCopy: () => void;
   openIntact: (salvage: Salvage & { ledger: Ledger }) => void;
-  startAgain: () => void;
-  isTrying: boolean;
+  erase: () => void;
+  isBusy: boolean;
 }
 
 export function useRecovery(): Recovery {
   const actions = useLedgerActions();
   const { files } = useServices();
   const ask = useAsk();
-  const { shareCopy, confirmLoss } = useUnopenedData();
+  const { isOwner, shareCopy } = useUnopenedData();
   const { replaceWith } = useReplaceRecords();
   const { run, isBusy } = useTask(() =>
     ask({
@@ -29,7 +31,6 @@ export function useRecovery(): Recovery {
     }),
   );
 
-  // Records that open take this screen and its questions away, so what follows a reload is never asked of them.
   const reload = (): Promise<boolean> => run(actions.reload);
 
   const tryAgain = async (): Promise<void> => {
@@ -40,15 +41,12 @@ export function useRecovery(): Recovery {
     });
   };
 
-  const startAgain = async (): Promise<void> => {
-    if (!(await reload())) return;
-    const isSure = await confirmLoss({
-      title: 'Delete everything and start again?',
-      text: 'Every record on this phone will be deleted, including any that are intact. This cannot be undone. You keep your purchases and any backup files.',
-      answers: [{ value: 'yes', label: 'Delete everything', kind: 'danger' }],
+  const erase = (): Promise<unknown> =>
+    run(async () => {
+      if (!(await isOwner())) return;
+      await files.clearCache();
+      await actions.erase();
     });
-    if (isSure) await run(() => files.clearCache().then(actions.erase));
-  };
 
   const openIntact: Recovery['openIntact'] = ({ ledger, lostYears, mayLackLastChange }) => {
     const gaps = [
@@ -65,5 +63,5 @@ export function useRecovery(): Recovery {
     });
   };
 
-  return { tryAgain, shareCopy, openIntact, startAgain, isTrying: isBusy };
+  return { reload, tryAgain, shareCopy, openIntact, erase, isBusy };
 }

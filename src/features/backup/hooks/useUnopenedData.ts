@@ -6,8 +6,10 @@ import { useServices } from '@/providers/ServicesProvider';
 import { useToday } from '@/providers/TodayProvider';
 
 interface UnopenedData {
+  /** Takes a scan where one is called for, and tells the user if it fails. */
+  isOwner: () => Promise<boolean>;
   shareCopy: () => Promise<unknown>;
-  /** Asks before what is stored is replaced or deleted. Data that would not open can be shared first. */
+  /** Asks before what is stored is replaced. Data that would not open can be shared first. */
   confirmLoss: (question: Question<'yes'>) => Promise<boolean>;
 }
 
@@ -59,5 +61,5 @@ export function useUnopenedData(): UnopenedData {
     return answer === 'yes' && isOwner();
   };
 
-  return { shareCopy, confirmLoss };
+  return { isOwner, shareCopy, confirmLoss };
 }

@@ -12,6 +12,7 @@ import { useFormat } from '@/providers/FormatProvider';
 import { useStoredLedger } from '@/providers/LedgerProvider';
 
 import { SalvageReport } from '../components/SalvageReport';
+import { StartAgainRow } from '../components/StartAgainRow';
 import { useRecovery } from '../hooks/useRecovery';
 
 function whatHappened(stored: StoredLedger): string {
@@ -30,7 +31,7 @@ export function RecoveryScreen(): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const stored = useStoredLedger();
-  const { tryAgain, shareCopy, openIntact, startAgain, isTrying } = useRecovery();
+  const { tryAgain, shareCopy, openIntact, isBusy } = useRecovery();
   const salvage = stored.status === 'damaged' ? stored.salvage : undefined;
   const intact = salvage?.ledger && { ...salvage, ledger: salvage.ledger };
   const lastBackupOn = intact?.ledger.plan.lastBackupOn;
@@ -43,7 +44,7 @@ export function RecoveryScreen(): ReactNode {
         label="Try again"
         icon="refresh-cw"
         kind={salvage ? 'tonal' : 'primary'}
-        busy={isTrying}
+        busy={isBusy}
         onPress={tryAgain}
       />
       <SectionTitle title="What else you can do" />
@@ -78,13 +79,7 @@ export function RecoveryScreen(): ReactNode {
       </Group>
       <SectionTitle title="If nothing else works" />
       <Group>
-        <Row
-          danger
-          icon="trash-2"
-          title="Start again"
-          detail="Deletes every record on this phone. You can then restore a backup or set up afresh."
-          onPress={startAgain}
-        />
+        <StartAgainRow />
       </Group>
     </Screen>
   );
