@@ -47,18 +47,18 @@ export async function damage(phone, keys: RegExp, edit = (text) => text.slice(0,
   const edited = Object.fromEntries(matching.map(([key, text]) => [key, edit(text)]));
   await phone.page.evaluate((values) => void Object.assign(localStorage, values), edited);
   await phone.page.goto('/');
-  await expect(phone.heading('Recover your records')).toBeVisible();
+  await expect(phone.heading('Recovery')).toBeVisible();
 }
 
-/** Launches again with storage that fails to read or write the ledger. Returns what mends it. */
-export async function breakStorage(phone, call: 'getItem' | 'setItem') {
-  await phone.page.addInitScript((name) => {
-    const original = Storage.prototype[name];
-    Storage.prototype[name] = function (key, value) {
-      if (key.startsWith('evendraw:ledger:') && !sessionStorage.isMended) throw new Error('Storage failed.');
-      return original.call(this, key, value);
+/** Launches again with storage that will not read the ledger. Returns what mends it. */
+export async function refuseReads(phone) {
+  await phone.page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.startsWith('evendraw:ledger:') && !sessionStorage.isMended) throw new Error('Failed to read.');
+      return getItem.call(this, key);
     };
-  }, call);
+  });
   await phone.page.reload();
   return () => phone.page.evaluate(() => (sessionStorage.isMended = 'yes'));
 }
