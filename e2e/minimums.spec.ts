@@ -169,7 +169,7 @@ test('the request for a new figure can leave Home, and stays on the account', as
   await phone.tap('Hide');
   await expect(phone.button('Add new figure')).toHaveCount(0);
   await openAccount(phone, 'IRA');
-  await expect(phone.button('Add the minimum for 2028')).toBeVisible();
+  await expect(phone.button('Add the 2028 minimum')).toBeVisible();
 });
 
 test('Home asks about an opening total before it names an amount', async ({ phone }) => {

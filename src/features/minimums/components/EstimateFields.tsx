@@ -26,7 +26,7 @@ export function EstimateFields({ form, subject }: { form: MinimumForm; subject: 
   const law = lawFor(type);
   const lateStart =
     law === 'canada'
-      ? `Opened in ${yearOf(period.from)}`
+      ? `RRIF opened in ${yearOf(period.from)}`
       : `Pension started after ${format.fullDate(period.from)}`;
 
   return (

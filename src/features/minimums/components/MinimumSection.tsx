@@ -34,7 +34,7 @@ export function MinimumSection({ accountId }: { accountId: string }): ReactNode 
         <Group>
           <Row
             icon="flag"
-            title={needsFigure ? `Add the minimum for ${newPeriod}` : 'Add a required minimum'}
+            title={needsFigure ? `Add the ${newPeriod} minimum` : 'Add a required minimum'}
             detail={needsFigure ? 'Each year has a new figure.' : undefined}
             onPress={() => navigation.navigate('Minimum', { accountId })}
           />
