@@ -1,6 +1,6 @@
 import { useChangeAllowance } from '@/components/ledger/useChangeAllowance';
 import { useYearPlan } from '@/components/ledger/useYearPlan';
-import type { Account } from '@/domain/model';
+import type { Account, Money } from '@/domain/model';
 import { shiftBase, shiftedBase } from '@/domain/yearPlan/changes';
 import { isConfirmed } from '@/domain/yearPlan/rollover';
 import { useFormat } from '@/providers/FormatProvider';
@@ -22,14 +22,14 @@ export function useOfferBaseChange(): Offer {
     const base = shiftedBase(plan.base, by);
     if (!hasPlan || base === plan.base) return;
 
-    const money = `the ${format.money(balance)} in ${name}`;
+    const shareOf = (savings: Money): string => `${format.percent(plan.rate)} of ${format.money(savings)}`;
     const choice =
       event === 'added'
-        ? `You can add ${money} to that. If that money is counted already, keep the allowance.`
-        : `You can take ${money} off that. If that money went to another account here, keep the allowance.`;
+        ? `With ${name}, it would be ${shareOf(base)}. If that money is counted already, keep the allowance.`
+        : `Without ${name}, it would be ${shareOf(base)}. If that money went to another account here, keep the allowance.`;
     await changeAllowance(shiftBase(by), {
       title: 'Change your allowance too?',
-      text: `It is ${format.percent(plan.rate)} of ${format.money(plan.base)}. ${choice}`,
+      text: `It is now ${shareOf(plan.base)}. ${choice}`,
       to: { base },
       confirmLabel: 'Change allowance',
       cancelLabel: 'Keep allowance',

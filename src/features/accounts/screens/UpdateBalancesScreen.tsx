@@ -51,8 +51,7 @@ export function UpdateBalancesScreen({ route: { params } }: StaticScreenProps<Pa
           name={`balances.${index}`}
           label={name}
           autoFocus={isSingle}
-          aside={`Now ${format.money(balance)}`}
-          hint={`Last updated ${format.fullDate(balanceTypedOn)}`}
+          hint={`Now ${format.money(balance)}. Updated ${format.fullDate(balanceTypedOn)}.`}
           readBack={(amount) =>
             amount === balance
               ? `Still ${format.money(amount)}`

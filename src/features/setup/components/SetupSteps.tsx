@@ -8,6 +8,7 @@ import { useTask } from '@/components/ui/useTask';
 import { totalBalance } from '@/domain/accounts';
 import { useLedgerActions } from '@/providers/LedgerProvider';
 import { useServices } from '@/providers/ServicesProvider';
+import { useTheme } from '@/providers/ThemeProvider';
 
 import { useSetupAccounts } from '../hooks/useSetupAccounts';
 import { useStep } from '../hooks/useStep';
@@ -23,6 +24,7 @@ const STARTING_RATE = 400;
 export function SetupSteps({ currency, onChangeCurrency }: CurrencyStepProps): ReactNode {
   const { setUp } = useLedgerActions();
   const { haptics } = useServices();
+  const { isCramped } = useTheme();
   const { run, isBusy } = useTask(useSaveFailure());
   const { step, goNext, goBack } = useStep();
   const { form, accounts, problem } = useSetupAccounts();
@@ -44,15 +46,18 @@ export function SetupSteps({ currency, onChangeCurrency }: CurrencyStepProps): R
   };
   const action =
     step === steps.length - 1 ? { label: 'Finish', onPress: finish } : { label: 'Next', onPress: goNext };
+  const button = <Button {...action} busy={isBusy} disabledReason={steps[step]?.problem} />;
 
   return (
     <Page
       // Each step starts at its top.
       key={step}
       header={<StepHeader step={step} count={steps.length} onBack={goBack} />}
-      footer={<Button {...action} busy={isBusy} disabledReason={steps[step]?.problem} />}
+      // In very large text, a pinned reason and the keyboard would leave no room for the fields.
+      footer={!isCramped && button}
     >
       {steps[step]?.content}
+      {isCramped && button}
     </Page>
   );
 }

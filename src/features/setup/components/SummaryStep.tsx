@@ -7,6 +7,7 @@ import { Figure } from '@/components/ui/Figure';
 import { FigureTiles } from '@/components/ui/FigureTiles';
 import { Group } from '@/components/ui/Group';
 import { FocusedTitle } from '@/components/ui/overlay/FocusedTitle';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { totalBalance } from '@/domain/accounts';
@@ -57,12 +58,7 @@ export function SummaryStep({
           />
         )}
       </Tile>
-      <Group>
-        {accounts.map((account) => (
-          <AccountRow key={account.id} account={account} />
-        ))}
-      </Group>
-      <Text variant="caption">{DISCLAIMER}</Text>
+      <Text>{DISCLAIMER}</Text>
       <Group>
         <ChoiceRow
           role="checkbox"
@@ -70,6 +66,12 @@ export function SummaryStep({
           checked={isAccepted}
           onPress={() => onAccept(!isAccepted)}
         />
+      </Group>
+      <SectionTitle title="Savings counted" />
+      <Group>
+        {accounts.map((account) => (
+          <AccountRow key={account.id} account={account} />
+        ))}
       </Group>
     </>
   );

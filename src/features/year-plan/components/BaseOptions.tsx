@@ -34,7 +34,7 @@ export function BaseOptions({
   const hiddenNote = hiddenCount > 0 ? `Includes ${countOf(hiddenCount, 'hidden account')}` : undefined;
   const rows = {
     kept: { title: `Keep the ${plan.year} plan`, detail: format.money(plan.base) },
-    balances: { title: 'Today’s balances', detail: hiddenNote ? `${total} · ${hiddenNote}` : total },
+    balances: { title: 'Your balances', detail: hiddenNote ? `${total} · ${hiddenNote}` : total },
     inflation: { title: 'Last year plus inflation', detail: `${format.money(last.base)} in ${last.year}` },
     custom: { title: 'Custom amount' },
   };

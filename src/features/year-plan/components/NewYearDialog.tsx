@@ -8,6 +8,7 @@ import { useYearPlan } from '@/components/ledger/useYearPlan';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Dialog } from '@/components/ui/overlay/Dialog';
+import { Text } from '@/components/ui/Text';
 import { inOrder } from '@/domain/change';
 import { rememberBaseChoice } from '@/domain/yearPlan/changes';
 import { proposedPlan, startYear } from '@/domain/yearPlan/rollover';
@@ -59,6 +60,7 @@ export function NewYearDialog({ onSaveFailed, onPostpone }: NewYearDialogProps):
         />
       )}
       <BaseOptions form={baseForm} onUpdateBalances={() => navigation.navigate('UpdateBalances', {})} />
+      <Text variant="label">Share to take this year</Text>
       <RateChoice control={rateForm.control} />
       {plan && <AllowanceSum base={plan.base} rate={plan.rate} />}
       <Button

@@ -18,17 +18,15 @@ export function NewYearNotice({ balancesOn }: { balancesOn: CalendarDate }): Rea
   const format = useFormat();
   const plan = useYearPlan();
   const haveChanged = base !== plan.base;
+  const update = { label: 'Update balances', onPress: () => navigation.navigate('UpdateBalances', {}) };
+  const keep = { label: 'Keep it', onPress: () => save(acceptRolloverBalances) };
 
   return (
     <Notice
       icon="calendar"
       text={`Your ${plan.year} allowance uses balances from ${format.fullDate(balancesOn)}. ${haveChanged ? 'They have changed since.' : 'You can update them, then recalculate.'}`}
-      mainAction={
-        haveChanged
-          ? { label: 'Recalculate', onPress: correct }
-          : { label: 'Update balances', onPress: () => navigation.navigate('UpdateBalances', {}) }
-      }
-      otherActions={[{ label: 'Keep it', onPress: () => save(acceptRolloverBalances) }]}
+      mainAction={haveChanged ? { label: 'Recalculate', onPress: correct } : update}
+      otherActions={haveChanged ? [keep, update] : [keep]}
     />
   );
 }

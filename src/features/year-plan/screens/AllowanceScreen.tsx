@@ -30,21 +30,21 @@ export function AllowanceScreen(): ReactNode {
       to: { rate },
       confirmLabel: 'Change allowance',
     });
-  const footer = hasNewRate && (
-    <Button
-      label="Use this rate"
-      busy={isSaving}
-      disabledReason={problem}
-      onPress={() => leaveAfter(applyRate)}
-    />
-  );
 
   return (
-    <Screen title="Allowance" footer={footer}>
+    <Screen title="Allowance">
       <Text tone="secondary">{`The share of your savings that you plan to take in ${plan.year}.`}</Text>
       <AllowanceSum base={plan.base} rate={plan.rate} />
       <SectionTitle title="Your rate" />
       <RateChoice control={control} />
+      {hasNewRate && (
+        <Button
+          label="Use this rate"
+          busy={isSaving}
+          disabledReason={problem}
+          onPress={() => leaveAfter(applyRate)}
+        />
+      )}
       <BaseSection />
     </Screen>
   );
