@@ -63,12 +63,6 @@ export function NewYearDialog({ onSaveFailed, onPostpone }: NewYearDialogProps):
       <Text variant="label">Share to take this year</Text>
       <RateChoice control={rateForm.control} />
       {plan && <AllowanceSum base={plan.base} rate={plan.rate} />}
-      <Button
-        label="Confirm"
-        busy={isSaving}
-        disabledReason={baseForm.problem ?? rateForm.problem}
-        onPress={confirm}
-      />
       {onPostpone && (
         <Notice
           ground="caution"
@@ -76,6 +70,12 @@ export function NewYearDialog({ onSaveFailed, onPostpone }: NewYearDialogProps):
           mainAction={{ label: 'Confirm later', onPress: onPostpone }}
         />
       )}
+      <Button
+        label="Confirm"
+        busy={isSaving}
+        disabledReason={baseForm.problem ?? rateForm.problem}
+        onPress={confirm}
+      />
     </Dialog>
   );
 }
