@@ -1,8 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useConfirmAllowance } from '@/components/ledger/useConfirmAllowance';
-import { useSave } from '@/components/ledger/useSave';
+import { useChangeAllowance } from '@/components/ledger/useChangeAllowance';
 import { useYearPlan } from '@/components/ledger/useYearPlan';
 import { Figure, type FigureProps } from '@/components/ui/Figure';
 import { Spread } from '@/components/ui/layout/Spread';
@@ -26,19 +25,17 @@ interface RateCardProps {
 export function RateCard({ rate, base, outcome, children }: PropsWithChildren<RateCardProps>): ReactNode {
   const format = useFormat();
   const plan = useYearPlan();
-  const confirmAllowance = useConfirmAllowance();
-  const { save, isSaving } = useSave();
+  const { changeAllowance, isSaving } = useChangeAllowance();
   const percent = format.percent(rate);
 
   const adopt = async (): Promise<void> => {
     const whatIf = base === plan.base ? '' : ' The starting base that you typed here is not used.';
-    const isConfirmed = await confirmAllowance({
+    await changeAllowance(changeRate(rate), {
       title: `Use ${percent} for ${plan.year}?`,
       text: `Your allowance will be ${percent} of ${format.money(plan.base)}.${whatIf}`,
       to: { rate },
       confirmLabel: `Use ${percent}`,
     });
-    if (isConfirmed) await save(changeRate(rate), { message: `Your rate is now ${percent}.` });
   };
 
   return (

@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { HiddenYears } from '@/components/ledger/HiddenYears';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
 import { ListScreen } from '@/components/ui/layout/Screen';
@@ -50,9 +51,7 @@ export function WithdrawalsScreen({
           <Row title="Regular withdrawals" icon="repeat" onPress={() => navigation.navigate('Regulars')} />
         </Group>
       )}
-      {!isShown && (
-        <EmptyState icon="lock" title={`${year} is kept but hidden`} text="Evendraw Pro shows every year." />
-      )}
+      {!isShown && <HiddenYears />}
       {isShown && entries.length === 0 && (
         <EmptyState
           icon="inbox"
