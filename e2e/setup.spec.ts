@@ -54,6 +54,16 @@ test('acceptance 2: 500,000.00 in Cash at 4% gives 20,000.00', async ({ phone, p
   await phone.expectFigures({ Savings: '$500,000.00, Cash' });
 });
 
+test('the type follows the name until the user picks one', async ({ phone }) => {
+  await openAccountStep(phone);
+  await enterAccount(phone, 'Rollover IRA', '1000');
+  await phone.pick('Account type, IRA', 'Other');
+  await phone.tap('Next');
+  await phone.tap('Back');
+  await phone.type('Account name', 'Inherited IRA');
+  await expect(phone.button('Account type, Other')).toBeVisible();
+});
+
 test('Next says what is missing, and a base of 0 is blocked', async ({ phone }) => {
   await openAccountStep(phone);
   for (const [name, balance, reason] of [

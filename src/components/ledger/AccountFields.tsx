@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { accountTypeName } from '@/domain/accounts';
+import { typeNamedIn } from '@/domain/accountTypes';
 import { ACCOUNT_TYPES } from '@/domain/model';
 import { canHaveOpeningTotal } from '@/domain/withdrawals/openingTotals';
 import { useFormat } from '@/providers/FormatProvider';
@@ -28,7 +29,10 @@ const TYPES = ACCOUNT_TYPES.map((value) => ({
 export function AccountFields({ control, index, isNew }: AccountFieldsProps): ReactNode {
   const format = useFormat();
   const today = useToday();
-  const { field: type } = useController({ control, name: `accounts.${index}.type` });
+  const {
+    field: type,
+    fieldState: { isTouched: isTypePicked },
+  } = useController({ control, name: `accounts.${index}.type` });
   const alreadyTaken = useWatch({ control, name: `accounts.${index}.alreadyTaken` });
 
   return (
@@ -39,6 +43,7 @@ export function AccountFields({ control, index, isNew }: AccountFieldsProps): Re
         label="Account name"
         autoCapitalize="words"
         autoCorrect={false}
+        onTyped={isNew && !isTypePicked ? (name) => type.onChange(typeNamedIn(name)) : undefined}
       />
       <Group>
         <PickerRow
@@ -46,7 +51,10 @@ export function AccountFields({ control, index, isNew }: AccountFieldsProps): Re
           icon={ACCOUNT_ICONS[type.value]}
           options={TYPES}
           value={type.value}
-          onChange={type.onChange}
+          onChange={(picked) => {
+            type.onChange(picked);
+            type.onBlur();
+          }}
         />
       </Group>
       <AmountField

@@ -11,6 +11,7 @@ export interface FormFieldProps<Values extends FieldValues, Parsed> extends Omit
   name: FieldPathByValue<Values, string>;
   /** Shows errors at each keystroke, for a form whose results follow the typing. */
   eager?: boolean;
+  onTyped?: (text: string) => void;
 }
 
 /** A TextField in a form. Half-typed text is not an error until the user moves on. */
@@ -18,6 +19,7 @@ export function FormField<Values extends FieldValues, Parsed>({
   control,
   name,
   eager,
+  onTyped,
   ...field
 }: FormFieldProps<Values, Parsed>): ReactNode {
   const {
@@ -31,7 +33,10 @@ export function FormField<Values extends FieldValues, Parsed>({
       {...field}
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        onTyped?.(text);
+      }}
       onBlur={onBlur}
       error={showsError ? error?.message : undefined}
     />
