@@ -70,7 +70,7 @@ test('an account logs and lists its own withdrawals', async ({ phone }) => {
   await phone.tap('+ Withdrawal');
   await phone.type('Amount', '300');
   await phone.tap('Save');
-  await phone.expectFigures({ Balance: '$99,700.00', 'Taken in 2027': '$300.00' });
+  await phone.expectFigures({ Balance: '$99,700.00', 'Withdrawn in 2027': '$300.00' });
   await phone.tap('See all');
   await phone.expectFigures({ 'Withdrawn from Pension in 2027': '$300.00' });
 });

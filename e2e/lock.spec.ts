@@ -116,7 +116,7 @@ test('the lock outlasts Pro, and turning it off takes a scan', async ({ phone })
 
   await passScan(phone);
   await phone.control('switch', 'App lock').click();
-  await expect(phone.button('App lock, Pro only')).toBeVisible();
+  await expect(phone.button('App lock, Pro')).toBeVisible();
 });
 
 test('turning the lock on takes a scan and an enrolled face', async ({ phone }) => {

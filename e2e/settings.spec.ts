@@ -17,7 +17,7 @@ test('each paid row is a padlock that opens the Paywall on what was wanted', asy
     Reminders: 'Get a monthly reminder',
     'App lock': 'Lock it with your face',
   })) {
-    await phone.tap(`${row}, Pro only`);
+    await phone.tap(`${row}, Pro`);
     await expect(phone.heading(headline)).toBeVisible();
     await phone.tap('Close');
   }

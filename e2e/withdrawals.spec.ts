@@ -53,6 +53,13 @@ test('past the allowance Home says "Over by" and the monthly budget is zero', as
   await phone.expectFigures({ 'Left this year': 'Over by $1,400.00', 'Monthly budget': '$0.00' });
 });
 
+test('a little over the allowance, the day back on pace does not hide that it is still over', async ({
+  phone,
+}) => {
+  await phone.open({ today, ledger: changed(fresh, today, withdrawal({ amount: 20_500_00, date: today })) });
+  await expect(phone.text('back on pace on December 22, though still over the allowance.')).toBeVisible();
+});
+
 test('an amount of zero and an overlong note are refused beside their fields, and nothing typed is lost', async ({
   phone,
 }) => {
@@ -228,7 +235,7 @@ test('Undo takes back a save, an edit and a delete, and each is announced', asyn
   await phone.tap('+ Withdrawal');
   await phone.type('Amount', '800');
   await phone.tap('Save');
-  await undo('Saved $800.00 from Savings.');
+  await undo('Logged $800.00 from Savings.');
 
   await phone.tap('Savings');
   await phone.type('Amount', '10');

@@ -105,7 +105,7 @@ test('household in the United States: from August 2027 to August 2029', async ({
 
   await test.step('starts 2029 from its balances', async () => {
     await phone.comeBackOn('2029-01-02');
-    await phone.choose('Today’s balances');
+    await phone.choose('Your balances');
     await phone.tap('Confirm');
     await phone.expectFigures({ Allowance: '$38,160.00' }); // 4% of 534,000 + 185,000 + 235,000
     await catchUp(phone, '2029-08-16', 16);

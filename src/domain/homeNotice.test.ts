@@ -33,6 +33,15 @@ test('a minimum gives way to the backup suggestion only until its deadline nears
   ]);
 });
 
+test('a minimum that is more than what is left never gives way', () => {
+  const ledger = changed(
+    fresh,
+    start,
+    minimum({ accountId: 'savings', amount: 21_600_00, deadline: '2027-12-31' }),
+  );
+  expect(subjectOn(ledger, '2027-06-01')).toBe('minimum');
+});
+
 test('a due regular withdrawal comes first, since it changes the figures', () => {
   const first = withdrawalDraft({ amount: 100_00, date: start });
   const required = minimum({ accountId: 'savings', amount: 5_000_00, deadline: '2027-12-31' });

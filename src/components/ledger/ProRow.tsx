@@ -16,7 +16,7 @@ export function ProRow({ wanted, children, ...row }: PropsWithChildren<ProRowPro
   return (
     <Row
       {...row}
-      value="Pro only"
+      value="Pro"
       mark="lock"
       accessibilityHint="Shows the plans for Evendraw Pro"
       onPress={() => navigation.navigate('Paywall', { wanted })}

@@ -18,6 +18,7 @@ export interface RowProps extends Pick<
   detail?: string;
   /** A figure or setting, at the end of the line or under the title where that is too tight. */
   value?: string;
+  largeValue?: boolean;
   icon?: IconName;
   danger?: boolean;
   highlighted?: boolean;
@@ -36,6 +37,7 @@ export function Row({
   title,
   detail,
   value,
+  largeValue,
   icon,
   danger,
   highlighted,
@@ -70,7 +72,7 @@ export function Row({
           </Text>
           {!isDetailLong && detailText}
         </View>
-        {value ? <Text variant="label">{value}</Text> : null}
+        {value ? <Text variant={largeValue ? 'figure' : 'label'}>{value}</Text> : null}
         {accessory}
         {isDetailLong && <View style={styles.fullLine}>{detailText}</View>}
       </View>

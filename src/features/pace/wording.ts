@@ -20,7 +20,7 @@ export function standingSentence(
   if (year > yearOf(today)) return `${year} has not begun. Its allowance is set when it does.`;
   if (allowance === null) return `No allowance was set for ${year}, so there is no pace to compare with.`;
   if (year < yearOf(today)) return `The year ended ${againstAllowance(withdrawn, allowance, format)}.`;
-  const pace = paceSentence(paceOn(today, allowance, withdrawn), format);
+  const pace = paceSentence(paceOn(today, allowance, withdrawn), withdrawn > allowance, format);
   return postdated > 0
     ? `${pace} Your total includes ${format.money(postdated)} logged for later dates.`
     : pace;

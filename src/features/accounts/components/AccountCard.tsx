@@ -35,7 +35,7 @@ export function AccountCard({ account, year, entries }: AccountCardProps): React
       <FigureTiles
         ground="tile"
         figures={[
-          { label: `Taken in ${year}`, value: format.money(sumOf(taken, countedAmount)) },
+          { label: `Withdrawn in ${year}`, value: format.money(sumOf(taken, countedAmount)) },
           { label: 'Last updated', value: writeDate(account.balanceTypedOn) },
         ]}
       />

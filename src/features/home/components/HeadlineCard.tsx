@@ -50,7 +50,7 @@ export function HeadlineCard({ allowance, withdrawn, left }: YearFigures): React
       />
       {isCramped && <PaceBadge status={pace.status} />}
       <Text variant="caption" tone="secondary">
-        {paceSentence(pace, format)}
+        {paceSentence(pace, isOver, format)}
       </Text>
       <FigureTiles
         ground={inset}

@@ -36,6 +36,7 @@ export function HomeScreen({ notice }: { notice: ReactNode }): ReactNode {
       <Group>
         <Row
           title="Monthly budget"
+          largeValue
           detail={`${countOf(monthsRemaining(today), 'month')} left`}
           value={format.money(monthlyBudget(figures.left, today))}
         />

@@ -41,8 +41,13 @@ export function useWithdrawalActions({ start, saved, occurrence }: FormSubject):
   const ledger = useLedger();
   const format = useFormat();
   const today = useToday();
-  const describe = (payment: Payment): string =>
-    `${format.money(payment.amount)} from ${requireAccount(ledger, payment.accountId).name}`;
+  const describe = ({ amount, accountId, movedToAccountId }: Payment): string => {
+    const from = `from ${requireAccount(ledger, accountId).name}`;
+    const route = movedToAccountId
+      ? `moved ${from} to ${requireAccount(ledger, movedToAccountId).name}`
+      : from;
+    return `${format.money(amount)} ${route}`;
+  };
 
   const submit = async ({ repeat, ...answers }: PaymentAnswers): Promise<boolean> => {
     const draft = await askIfSpending({ ...answers, id: start.id }, start);
@@ -55,7 +60,10 @@ export function useWithdrawalActions({ start, saved, occurrence }: FormSubject):
 
     const logged = occurrence ? logOccurrence(occurrence, draft, answer) : saveWithdrawal(draft, answer);
     const change = repeat ? inOrder(logged, startRegular(newId(), draft, repeat)) : logged;
-    return save(change, { message: `${saved ? 'Changed to' : 'Saved'} ${describe(draft)}.`, undoable: true });
+    return save(change, {
+      message: `${saved ? 'Changed to' : 'Logged'} ${describe(draft)}.`,
+      undoable: true,
+    });
   };
 
   const remove = async (): Promise<boolean> => {

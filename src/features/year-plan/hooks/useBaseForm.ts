@@ -42,6 +42,10 @@ export function useBaseForm(year: number): BaseForm {
   if (source === 'balances' || source === 'kept') return { ...form, choice: { source } };
 
   const { data, error } = source === 'custom' ? fields.amount.safeParse(amount) : fields.rise.safeParse(rise);
-  if (error) return { ...form, problem: error.issues[0]?.message };
+  if (error)
+    return {
+      ...form,
+      problem: `${source === 'custom' ? 'Amount' : 'Inflation'}: ${error.issues[0]?.message}`,
+    };
   return { ...form, choice: source === 'custom' ? { source, amount: data } : { source, rise: data } };
 }
