@@ -15,7 +15,7 @@ jest.mock('expo-notifications', () => ({
   getNotificationChannelAsync: async (id) => mockPhone.channels[id] ?? null,
   scheduleNotificationAsync: jest.fn(async (request) => mockPhone.scheduled.push(request)),
   cancelAllScheduledNotificationsAsync: async () => (mockPhone.scheduled = []),
-  dismissAllNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: async () => (mockPhone.tray = []),
   getLastNotificationResponse: () => mockPhone.lastResponse,
   clearLastNotificationResponse: () => (mockPhone.lastResponse = null),
   addNotificationResponseReceivedListener(listener) {
@@ -92,12 +92,15 @@ test('overlapping calls leave only the last list, even after one fails', async (
   expect(scheduledTexts()).toEqual(['2027-04-03', '2027-05-03']);
 });
 
-test('only an empty list clears delivered reminders', async () => {
-  await reminders.replaceAll(on('2027-04-05'));
-  expect(library.dismissAllNotificationsAsync).not.toHaveBeenCalled();
-  await reminders.replaceAll([]);
-  expect(library.dismissAllNotificationsAsync).toHaveBeenCalled();
-  expect(scheduledTexts()).toEqual([]);
+test.each([
+  ['reminders without a figure', on('2027-04-05')],
+  ['no reminders', []],
+])('a change to %s takes a delivered figure out of the tray', async (_, list) => {
+  await reminders.replaceAll([{ date: '2027-04-05', text: '$17,000.00 left this year' }]);
+  mockPhone.tray = scheduledTexts();
+  await reminders.replaceAll(list);
+  expect(mockPhone.tray).toEqual([]);
+  expect(scheduledTexts()).toEqual(list.map(({ text }) => text));
 });
 
 test('a reminder shows while the app is open', async () => {

@@ -72,7 +72,9 @@ export function createPhoneReminders(clock: Clock): Reminders {
     replaceAll: (reminders) =>
       inTurn(async () => {
         await Notifications.cancelAllScheduledNotificationsAsync();
-        if (reminders.length === 0) return Notifications.dismissAllNotificationsAsync();
+        // A delivered reminder may show a figure that has since changed, or that the lock now hides.
+        await Notifications.dismissAllNotificationsAsync();
+        if (reminders.length === 0) return;
         await createChannel();
         for (const reminder of reminders) await schedule(reminder, clock.now());
       }),

@@ -73,7 +73,7 @@ export interface Reminders {
   isAllowed(): Promise<boolean>;
   /** Prompts if the phone still may, and says whether notifications are allowed. */
   askPermission(): Promise<boolean>;
-  /** Leaves exactly these scheduled. Calls run one after another; an empty list also clears delivered ones. */
+  /** Leaves exactly these scheduled, and clears delivered ones. Calls run one after another. */
   replaceAll(reminders: Reminder[]): Promise<void>;
   /** Calls back once for each tapped reminder, the one that launched the app included. */
   onTap(listener: () => void): Unsubscribe;
