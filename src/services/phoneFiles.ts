@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { createQueue } from '@/db/queue';
 
+import { onAppState } from './appState';
 import type { Files, PickedFile } from './types';
 
 const SHARED_FOLDER = 'Shared';
@@ -19,8 +20,12 @@ const FILE_TYPES = {
 };
 
 const PAPER_POINTS = { A4: { width: 595, height: 842 }, Letter: { width: 612, height: 792 } };
-/** Android takes its margins from the page's own `@page` rule. */
-const IOS_MARGINS = { top: 42, right: 42, bottom: 42, left: 42 };
+/**
+ * Android takes its margins from the page's `@page` rule. iOS would add those to its own, and prints a
+ * fifteenth larger, so there the rule is cancelled and narrower margins leave the page the same room.
+ */
+const IOS_MARGINS = { top: 25, right: 25, bottom: 25, left: 25 };
+const MARGIN_RESET = Platform.OS === 'ios' ? '<style>@page { margin: 0 }</style>' : '';
 
 async function pickFile(): Promise<PickedFile | null> {
   // Any type may be picked, since mail and editors rename a backup. Android reads it in place:
@@ -49,7 +54,11 @@ export function createPhoneFiles(): Files {
         const folder = new Directory(Paths.cache, SHARED_FOLDER);
         folder.create({ idempotent: true });
         const file = new File(folder, name);
-        await fill(file);
+        let wasLeft = false;
+        const stopWatching = onAppState('background', () => (wasLeft = true));
+        await fill(file).finally(stopWatching);
+        // The app may have locked since, and a sheet that opened now would stand above the lock.
+        if (wasLeft) return;
         // The file stays afterwards: on Android the receiving app may read it later.
         await shareAsync(file.uri, FILE_TYPES[kind]);
       }).finally(() => sharing.delete(name));
@@ -63,7 +72,7 @@ export function createPhoneFiles(): Files {
     sharePdf: ({ name, html, paper }) =>
       share(name, 'pdf', async (file) => {
         const page = { ...PAPER_POINTS[paper], margins: IOS_MARGINS, textZoom: 100 };
-        const { uri } = await printToFileAsync({ html, ...page });
+        const { uri } = await printToFileAsync({ html: html + MARGIN_RESET, ...page });
         await new File(uri).move(file, { overwrite: true });
       }),
 
