@@ -8,6 +8,7 @@ import { createLock } from '../api/lock';
 import { LockContext } from '../hooks/useLock';
 import { LockScreen } from '../screens/LockScreen';
 import { Cover } from './Cover';
+import { Curtain } from './Curtain';
 
 /** Everything that can show or say a figure goes inside. */
 export function LockGate({ children }: PropsWithChildren): ReactNode {
@@ -31,7 +32,7 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   return (
     <LockContext value={{ scan: lock.scan, admit: lock.admit, isCovered }}>
       <Cover when={isCovered}>{children}</Cover>
-      {isLocked && <LockScreen />}
+      {isCovered && <Curtain>{isLocked && <LockScreen />}</Curtain>}
     </LockContext>
   );
 }
