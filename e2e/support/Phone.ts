@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { Ledger } from '../../src/domain/model';
 import { storedValues } from '../../test/storedValues';
 
 // A row's name starts with its title and goes on, after a comma, with its value and detail.
@@ -12,7 +13,7 @@ export class Phone {
   constructor(readonly page: Page) {}
 
   /** Launches the app at noon on a day: empty, or with these records and Pro. */
-  async open({ today, ledger = undefined, pro = false }) {
+  async open({ today, ledger, pro = false }: { today: string; ledger?: Ledger; pro?: boolean }) {
     await this.page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
     await this.page.goto('/blank');
     const noon = await this.setClock(today);
@@ -50,7 +51,8 @@ export class Phone {
     }, isFull);
   }
 
-  control = (role, label: string): Locator => this.page.getByRole(role, named(label));
+  control = (role: Parameters<Page['getByRole']>[0], label: string): Locator =>
+    this.page.getByRole(role, named(label));
   button = (label: string) => this.control('button', label);
   field = (label: string) => this.control('textbox', label);
   heading = (name: string) => this.page.getByRole('heading', { name, exact: true });
