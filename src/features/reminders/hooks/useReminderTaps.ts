@@ -1,5 +1,6 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useIsOverlayOpen } from '@/components/ui/overlay/Overlay';
 import { isConfirmed } from '@/domain/yearPlan/rollover';
@@ -31,6 +32,9 @@ export function useReminderTaps(
     if (!canOpen || !hasPlan || taps === answeredTaps.current) return;
     answeredTaps.current = taps;
     const isOpen = navigation.getRootState()?.routes.some(({ name }) => name === 'LogWithdrawal');
-    if (!isOpen) navigation.navigate('LogWithdrawal', {});
+    if (isOpen) return;
+    // A screen makes room only for a keyboard that it sees arrive.
+    Keyboard.dismiss();
+    navigation.navigate('LogWithdrawal', {});
   }, [canOpen, hasPlan, navigation, taps]);
 }
