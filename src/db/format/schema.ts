@@ -41,7 +41,8 @@ const date = z.string({ message: FLAWS.date }).refine(isCalendarDate, FLAWS.date
 // Instants are compared as text, so each gets the one spelling.
 const instant = z
   .string({ message: FLAWS.date })
-  .datetime({ offset: true, message: FLAWS.date })
+  // `.datetime()` would build this pattern again for every value.
+  .regex(z.datetimeRegex({ offset: true }), FLAWS.date)
   .refine((text) => !Number.isNaN(Date.parse(text)), FLAWS.date)
   .transform((text) => new Date(text).toISOString());
 
