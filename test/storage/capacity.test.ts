@@ -8,7 +8,7 @@ import { ANDROID_TOTAL_BYTES, ANDROID_VALUE_BYTES } from './simulatedPhone';
 
 const uuid = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 
-/** As many withdrawals as are allowed, with every field at its longest. */
+/** As many withdrawals as are allowed, with every field at its longest and no value that could be shared. */
 function largestLedger(character) {
   const ledger = ledgerWith({
     today: '2027-01-07',
@@ -18,16 +18,23 @@ function largestLedger(character) {
   const withdrawals = {};
   for (let index = 0; index < MAX_WITHDRAWALS; index++) {
     const year = 2018 + Math.floor(index / MAX_WITHDRAWALS_A_YEAR);
+    const stamp = new Date(Date.UTC(2027, 0, 1) + index).toISOString();
+    const digits = [...index.toString(16).padStart(4, '0')];
+    const ending = digits.map((digit) =>
+      String.fromCodePoint(character.codePointAt(0) + parseInt(digit, 16)),
+    );
     (withdrawals[year] ??= []).push({
       ...twoYears.withdrawals[2027][0],
       id: uuid(index),
       date: `${year}-06-15`,
       accountId: uuid(1),
       movedToAccountId: uuid(2),
-      amount: 400_000_000_000,
-      taxWithheld: 400_000_000_000,
-      note: character.repeat(MAX_NOTE_LENGTH),
+      amount: 400_000_000_000 + 10 * index,
+      taxWithheld: 400_000_000_000 + 10 * index,
+      note: character.repeat(MAX_NOTE_LENGTH - ending.length) + ending.join(''),
       debited: false,
+      createdAt: stamp,
+      updatedAt: stamp,
     });
   }
   return { ...ledger, withdrawals };
@@ -36,6 +43,8 @@ function largestLedger(character) {
 test.each(['年', '👵'])('20,000 notes full of %s fit on Android three times over', async (character) => {
   const ledger = largestLedger(character);
   const phone = await phoneAfter([ledger], 'android');
+  const oneCopy = phone.peakBytes;
+  expect(oneCopy).toBeGreaterThan(MAX_WITHDRAWALS * MAX_NOTE_LENGTH * Buffer.byteLength(character));
   await phone.store.replace(ledger);
   await phone.store.save(changed(ledger, '2027-01-07', changeCurrency('USD')));
   await phone.store.replace(ledger);
@@ -50,7 +59,7 @@ test.each(['年', '👵'])('20,000 notes full of %s fit on Android three times o
   expect(JSON.stringify(stored.ledger.withdrawals) === JSON.stringify(ledger.withdrawals)).toBe(true);
   const values = await phone.storage.multiGet(await phone.storage.getAllKeys());
   expect(Math.max(...values.map(([, text]) => Buffer.byteLength(text)))).toBeLessThan(ANDROID_VALUE_BYTES);
-  expect(phone.peakBytes).toBeGreaterThan(3 * Buffer.byteLength(JSON.stringify(ledger)));
+  expect(phone.peakBytes).toBeGreaterThan(3 * oneCopy);
   expect(phone.peakBytes).toBeLessThan(ANDROID_TOTAL_BYTES);
 });
 

@@ -11,8 +11,8 @@ const DAMAGE = {
   emptied: () => '',
   'cut in half': (text) => text.slice(0, text.length / 2),
   'other JSON': () => '{}',
-  'one digit changed': (text) => text.replace(/(?<="(amount|base)":)\d/, (digit) => (digit % 9) + 1),
-  'its version changed': (text) => text.replace(/(?<="version":)1|(?<="date":")2/, '3'),
+  'one digit changed': (text) => text.replace(/(?<="base":|"rows":.*,)\d/, (digit) => (digit % 9) + 1),
+  'its version changed': (text) => text.replace(/(?<="version":)1|(?<=")2(?=\d{3}-)/, '3'),
 };
 
 const loadAfter = async (ledgers, keys, edit) => {

@@ -5,6 +5,7 @@ import type { KeyValueStorage, StoredLedger } from '../types';
 import { asideKey, ledgerKeys, ROOT_KEYS, rootKeys, yearKey } from './keys';
 import { NO_LEDGER, type RootContents } from './root';
 import type { Survey } from './survey';
+import { toTable } from './table';
 import { readValues, seal, writeValues } from './values';
 
 /** What a commit will write. */
@@ -33,7 +34,7 @@ export function draftOf(
     const keptKey = entries === written[Number(year)] ? head?.years[year] : undefined;
     const key = keptKey ?? yearKey(year, sequence);
     years[year] = key;
-    if (!keptKey) newYears.push([key, seal(entries)]);
+    if (!keptKey) newYears.push([key, seal(toTable(entries))]);
   }
   return { stored: { status: 'ready', ledger }, contents: { records, years, replaced }, newYears };
 }

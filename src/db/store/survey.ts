@@ -5,6 +5,7 @@ import { FORMAT_VERSION } from '../format/version';
 import type { KeyValueStorage, Salvage, StoredLedger } from '../types';
 import { otherSlot, rootKeys, type Slot, SLOTS } from './keys';
 import { isFallbackFor, parseRoot, type StoredRoot } from './root';
+import { fromTable, isTable } from './table';
 import { readValues, unseal } from './values';
 
 /** What a pair of roots leads to. */
@@ -26,7 +27,10 @@ export async function survey(
 ): Promise<Survey> {
   const texts = await readValues(storage, SLOTS.flatMap(keysOf));
   const [head, ...rest] = SLOTS.flatMap((slot) =>
-    keysOf(slot).flatMap((key) => parseRoot(slot, key, texts.get(key)) ?? []),
+    keysOf(slot)
+      // A twin that is the same text needs no second reading.
+      .filter((key, index, [first = key]) => index === 0 || texts.get(key) !== texts.get(first))
+      .flatMap((key) => parseRoot(slot, key, texts.get(key)) ?? []),
   ).sort((a, b) => b.sequence - a.sequence);
 
   if (!head) return { stored: { status: 'damaged', salvage: NOTHING_LEFT } };
@@ -61,8 +65,8 @@ async function readLedger(storage: KeyValueStorage, root: StoredRoot): Promise<S
   const withdrawals: Record<string, unknown> = {};
   const lostYears: number[] = [];
   for (const [year, key] of Object.entries(root.years)) {
-    const entries = unseal(texts.get(key));
-    if (Array.isArray(entries)) withdrawals[year] = entries;
+    const table = unseal(texts.get(key));
+    if (isTable(table)) withdrawals[year] = fromTable(table);
     else lostYears.push(Number(year));
   }
 
