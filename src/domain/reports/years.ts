@@ -34,9 +34,11 @@ export function likeliestReportYear(ledger: Ledger, taxYear: TaxYear, today: Cal
 
 /** An opening total reaches back to 1 January, which can lie in the tax year before its date. */
 function withdrawalDays(ledger: Ledger): CalendarDate[] {
-  return Object.values(ledger.withdrawals)
-    .flat()
-    .flatMap((entry) => (entry.opening ? [openingSpan(entry).from, entry.date] : entry.date));
+  // A calendar year touches two tax years at most, so its first and last entries stand for those between.
+  const telling = Object.values(ledger.withdrawals).flatMap((year) =>
+    year.filter((entry, index) => entry.opening || index === 0 || index === year.length - 1),
+  );
+  return telling.flatMap((entry) => (entry.opening ? [openingSpan(entry).from, entry.date] : entry.date));
 }
 
 function yearsHolding(days: CalendarDate[], taxYear: TaxYear): number[] {
