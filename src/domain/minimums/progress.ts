@@ -82,22 +82,22 @@ function tally(ledger: Ledger, pool: MinimumPool, earlier: Tally, today: Calenda
   const onTime = { from: startedOn > pool.periodStart ? startedOn : pool.periodStart, to: lastDayOf(pool) };
   const late = { from: plusDays(onTime.to, 1), to: plusMonths(pool.deadline, MONTHS_TO_MAKE_UP) };
   const periodEnd = yearFrom(pool.periodStart).to;
-  const isOwn = ({ entry }: OpeningQuestion): boolean => includesAccount(pool, entry.accountId);
+  const accountIds = new Set(pool.accounts.map(({ id }) => id));
 
   const claimed = new Map<string, Money>();
   for (const { id, amount } of earlier.contributions) claimed.set(id, (claimed.get(id) ?? 0) + amount);
 
-  const questions = earlier.questions.filter(isOwn);
+  const questions = earlier.questions.filter(({ entry }) => accountIds.has(entry.accountId));
   const contributions: Contribution[] = [];
   let owed = pool.required;
   for (const span of [onTime, late]) {
-    const period = entriesInPeriod(ledger, span);
+    const period = entriesInPeriod(ledger, span, accountIds);
     const isAsked = (id: string): boolean => questions.some(({ entry }) => entry.id === id);
-    questions.push(...period.questions.filter((each) => isOwn(each) && !isAsked(each.entry.id)));
+    questions.push(...period.questions.filter((each) => !isAsked(each.entry.id)));
 
     for (const entry of period.entries) {
       const { id, date, accountId } = entry;
-      if (date > today || !includesAccount(pool, accountId) || isAsked(id)) continue;
+      if (date > today || isAsked(id)) continue;
 
       const available = Math.max(0, amountTowardsMinimum(ledger, entry) - (claimed.get(id) ?? 0));
       // Past its own year a minimum takes only what it is owed. The rest belongs to the next one.

@@ -48,12 +48,13 @@ export function addOpeningTotal(accountId: string, amount: Money): LedgerChange 
 }
 
 /** The withdrawals of a period, such as a tax year, that may start or end part-way through an opening total. */
-export function entriesInPeriod(ledger: Ledger, period: DateSpan): PeriodEntries {
+export function entriesInPeriod(ledger: Ledger, period: DateSpan, accountIds?: Set<string>): PeriodEntries {
   const entries: Withdrawal[] = [];
   const questions: OpeningQuestion[] = [];
   const dayAfter = plusDays(period.to, 1);
+  const toYearEnd = { from: period.from, to: yearSpan(yearOf(period.to)).to };
 
-  for (const entry of withdrawalsIn(ledger, { from: period.from, to: yearSpan(yearOf(period.to)).to })) {
+  for (const entry of withdrawalsIn(ledger, toYearEnd, accountIds)) {
     if (entry.opening === null) {
       if (entry.date <= period.to) entries.push(entry);
       continue;

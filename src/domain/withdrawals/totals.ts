@@ -7,11 +7,13 @@ export function yearsWithWithdrawals(ledger: Ledger): number[] {
   return Object.keys(ledger.withdrawals).map(Number);
 }
 
-/** The withdrawals dated in the span, oldest first. */
-export function withdrawalsIn(ledger: Ledger, span: DateSpan): Withdrawal[] {
+/** The withdrawals dated in the span, oldest first: from every account, or only from these. */
+export function withdrawalsIn(ledger: Ledger, span: DateSpan, accountIds?: Set<string>): Withdrawal[] {
+  const isWanted = ({ accountId, date }: Withdrawal): boolean =>
+    (!accountIds || accountIds.has(accountId)) && isWithin(date, span);
   return yearsWithWithdrawals(ledger)
     .filter((year) => year >= yearOf(span.from) && year <= yearOf(span.to))
-    .flatMap((year) => ledger.withdrawals[year]?.filter((entry) => isWithin(entry.date, span)) ?? []);
+    .flatMap((year) => ledger.withdrawals[year]?.filter(isWanted) ?? []);
 }
 
 /** What counts against the allowance. Of a move between the user's accounts, only the tax does. */
