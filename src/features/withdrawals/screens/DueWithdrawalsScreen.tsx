@@ -31,6 +31,10 @@ export function DueWithdrawalsScreen(): ReactNode {
   const [skipped, setSkipped] = useState<Record<string, boolean>>({});
 
   const isSkipped = (occurrence: Occurrence): boolean => skipped[keyOf(occurrence)] ?? false;
+  const toggle = (occurrence: Occurrence): void => {
+    const key = keyOf(occurrence);
+    setSkipped({ ...skipped, [key]: !skipped[key] });
+  };
   const skippedCount = due.filter(isSkipped).length;
   const leaveAfter = useLeaveGuard(skippedCount > 0);
   const label =
@@ -60,7 +64,7 @@ export function DueWithdrawalsScreen(): ReactNode {
                 detail={format.fullDate(occurrence.date)}
                 value={format.money(regular.amount)}
                 checked={!isSkipped(occurrence)}
-                onPress={() => setSkipped({ ...skipped, [keyOf(occurrence)]: !isSkipped(occurrence) })}
+                onPress={() => toggle(occurrence)}
               />
             ))}
           <Row
