@@ -55,7 +55,7 @@ for (const [look, { viewport, colorScheme, money, systemText, appText }] of Obje
         const inspect = async (name) => {
           await expect
             .configure({ soft: true })
-            .poll(() => page.evaluate(layoutFaults), { message: name, timeout: 3000 })
+            .poll(() => page.evaluate(layoutFaults), name)
             .toEqual([]);
           const { violations } = await new AxeBuilder({ page }).setLegacyMode().include('#app').analyze();
           expect

@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
 import { parse } from 'papaparse';
 
 import { changed, ledgerWith, newYear, withdrawal } from '../test/ledgers';
 import { taxAndMoves, withSpread } from '../test/reports';
+import { sharedBy } from './backup/steps';
 import { expect, test } from './support/test';
 
 const newLedger = ledgerWith({ today: '2027-01-01' });
@@ -21,10 +20,7 @@ async function openReports(phone, ledger, today = '2027-12-31') {
   await phone.tap('Reports');
 }
 
-async function taxExport(phone) {
-  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Tax export')]);
-  return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
-}
+const taxExport = (phone) => sharedBy(phone, 'Tax export');
 
 async function yearEndPdf(phone) {
   const [report] = await Promise.all([phone.page.waitForEvent('popup'), phone.tap('Year-end PDF')]);
@@ -78,9 +74,10 @@ test('a long report has every withdrawal, and a header on each page of them', as
   // The report's own tab is busy with its print dialog.
   const printer = await context.newPage();
   await printer.setContent(await report.content());
+  // The summary's length depends on the machine's fonts, so only the list is printed.
+  await printer.evaluate(() => document.body.replaceChildren(...document.querySelectorAll('.own-page')));
   const pages = (await printer.pdf({ preferCSSPageSize: true })).toString('latin1').match(/\/Type \/Page\b/g);
-  const summaryPages = 2;
-  await expect(report.getByRole('columnheader', { name: 'Date' })).toHaveCount(pages.length - summaryPages);
+  await expect(report.getByRole('columnheader', { name: 'Date' })).toHaveCount(pages.length);
 });
 
 test('Reports opens on the year just ended, and reaches every other', async ({ phone }) => {

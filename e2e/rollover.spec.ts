@@ -1,8 +1,7 @@
-import { createMemoryStorage } from '../dev/standIns/memoryStorage';
-import { createLedgerStore } from '../src/db/ledgerStore';
 import { setPreferences } from '../src/domain/preferences';
 import { setCustomBase } from '../src/domain/yearPlan/changes';
 import { changed, ledgerWith, newYear, withdrawal } from '../test/ledgers';
+import { storedLedger } from './backup/steps';
 import { expect, test } from './support/test';
 
 const today = '2028-01-02';
@@ -15,12 +14,8 @@ const automatic = changed(ledger, '2027-06-01', setPreferences({ autoRecalc: tru
 const withCustomBase = (start) => changed(start, '2027-06-01', setCustomBase(1_000_000_00));
 const newYearDialog = (phone) => phone.dialog('Set your allowance for 2028');
 
-async function storedYears(page) {
-  const storage = createMemoryStorage();
-  for (const [key, value] of await page.evaluate(() => Object.entries(localStorage)))
-    await storage.setItem(key, value);
-  const stored = await createLedgerStore(storage).load();
-  return stored.ledger.yearPlans.map(({ year, status }) => `${year} ${status}`);
+async function storedYears(phone) {
+  return (await storedLedger(phone)).yearPlans.map(({ year, status }) => `${year} ${status}`);
 }
 
 test('acceptance 12: on 2 January the dialog makes a new plan and closes the last', async ({
@@ -36,7 +31,7 @@ test('acceptance 12: on 2 January the dialog makes a new plan and closes the las
   await phone.tap('Confirm');
 
   await phone.expectFigures({ 'Left this year': '$19,200.00', Withdrawn: '$0.00' });
-  expect(await storedYears(page)).toEqual(['2027 closed', '2028 active']);
+  expect(await storedYears(phone)).toEqual(['2027 closed', '2028 active']);
   await page.reload();
   await expect(phone.heading('2028')).toBeVisible();
   await expect(phone.dialog()).toBeHidden();
@@ -86,14 +81,14 @@ test('a skipped year gets no plan', async ({ phone, page }) => {
   await phone.open({ today: '2029-02-01', ledger });
   await expect(phone.text('Your phone says today is February 1, 2029.')).toBeVisible();
   await phone.tap('Confirm');
-  await expect.poll(() => storedYears(page)).toEqual(['2027 closed', '2029 active']);
+  await expect.poll(() => storedYears(phone)).toEqual(['2027 closed', '2029 active']);
 });
 
 test('a clock set back reopens that year, and the later plan is offered again', async ({ phone, page }) => {
   const rolled = changed(ledger, today, newYear(500), withdrawal({ amount: 1_000_00, date: today }));
   await phone.open({ today: '2027-12-30', ledger: rolled });
   await phone.expectFigures({ Allowance: '$20,000.00' });
-  await expect.poll(() => storedYears(page)).toEqual(['2027 active', '2028 closed']);
+  await expect.poll(() => storedYears(phone)).toEqual(['2027 active', '2028 closed']);
 
   await phone.comeBackOn('2028-01-03');
   await expect(phone.control('radio', 'Keep the 2028 plan')).toBeChecked();

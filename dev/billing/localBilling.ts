@@ -16,7 +16,7 @@ import {
 
 const STORE_KEY = 'dev:store';
 
-export interface LocalBilling extends Billing {
+interface LocalBilling extends Billing {
   switches: {
     /** The same object until a switch is set. */
     get(): BillingSwitches;

@@ -16,7 +16,7 @@ export interface Sample {
   build: () => Ledger;
 }
 
-export type DatedChange = [CalendarDate, LedgerChange];
+type DatedChange = [CalendarDate, LedgerChange];
 
 /** Sets up and makes each change on its day, through the app's own rules. */
 export function liveThrough(setUpOn: CalendarDate, answers: SetupAnswers, changes: DatedChange[]): Ledger {

@@ -6,7 +6,7 @@ import type { CalendarDate, Ledger } from './model';
 import { type Occurrence, occurrencesUntil } from './regulars/schedule';
 import { currentYearPlan } from './yearPlan/rollover';
 
-export type HomeNotice =
+type HomeNotice =
   | { about: 'newYear'; balancesOn: CalendarDate }
   | { about: 'regulars'; due: Occurrence[] }
   | { about: 'minimum'; minimum: MinimumNotice }

@@ -29,7 +29,7 @@ export const FREQUENCIES = ['twoWeeks', 'month', 'quarter', 'year'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
 
 export const BASE_SOURCES = ['balances', 'custom', 'inflation'] as const;
-export type BaseSource = (typeof BASE_SOURCES)[number];
+type BaseSource = (typeof BASE_SOURCES)[number];
 
 export interface Plan {
   id: string;
@@ -78,7 +78,7 @@ export interface YearPlan {
 }
 
 /** What a withdrawal and a regular withdrawal have in common. */
-export interface Payment {
+export interface PaymentDetails {
   accountId: string;
   /** What left the account, before tax. */
   amount: Money;
@@ -88,12 +88,12 @@ export interface Payment {
 }
 
 /** Marks a withdrawal as the total taken from 1 January to its date. */
-export interface OpeningTotal {
+interface OpeningTotal {
   /** For each day that the user was asked about, how much of the total was taken on or after it. */
   takenSince: Record<CalendarDate, Money>;
 }
 
-export interface Withdrawal extends Payment {
+export interface Withdrawal extends PaymentDetails {
   id: string;
   date: CalendarDate;
   /** False when the account's typed balance already reflected it. */
@@ -105,7 +105,7 @@ export interface Withdrawal extends Payment {
   updatedAt: Instant;
 }
 
-export interface RegularWithdrawal extends Payment {
+export interface RegularWithdrawal extends PaymentDetails {
   id: string;
   frequency: Frequency;
   /** Every due date counts from here, so the 31st comes back after a short month. */

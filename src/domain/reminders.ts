@@ -1,5 +1,6 @@
 import { dayOf, type DateSpan, plusDays, plusMonths, yearOf } from './dates';
 import { yearFigures } from './figures';
+import { LAST_REMINDER_DAY } from './limits';
 import type { CalendarDate, Ledger } from './model';
 import type { MoneyFormat } from './money/moneyFormat';
 import { findYearPlan } from './yearPlan/yearPlans';
@@ -11,7 +12,6 @@ export interface Reminder {
 }
 
 const PROMPT = "Time to log this month's withdrawal";
-const DAYS_IN_EVERY_MONTH = 28;
 const MONTHS_AHEAD = 24;
 
 export function dayInMonthOf(date: CalendarDate, day: number): CalendarDate {
@@ -20,7 +20,7 @@ export function dayInMonthOf(date: CalendarDate, day: number): CalendarDate {
 
 /** The days of that date's month that a reminder can be set for. */
 export function reminderDays(date: CalendarDate): DateSpan {
-  return { from: dayInMonthOf(date, 1), to: dayInMonthOf(date, DAYS_IN_EVERY_MONTH) };
+  return { from: dayInMonthOf(date, 1), to: dayInMonthOf(date, LAST_REMINDER_DAY) };
 }
 
 /** A reminder's text is fixed when it is scheduled, so each month has its own and only this year's give a figure. */

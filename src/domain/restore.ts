@@ -4,6 +4,7 @@ import { withPlan } from './change';
 import { yearOf } from './dates';
 import type { CalendarDate, Ledger, Money } from './model';
 import { withdrawalCount } from './withdrawals/collection';
+import { recordedYears } from './yearPlan/yearPlans';
 
 /** Enough to tell one set of records from another. It counts what the free limits hide. */
 interface Contents {
@@ -16,7 +17,7 @@ interface Contents {
 }
 
 export function contentsOf(ledger: Ledger): Contents {
-  const years = [...ledger.yearPlans.map(({ year }) => year), ...Object.keys(ledger.withdrawals).map(Number)];
+  const years = recordedYears(ledger);
   return {
     firstYear: Math.min(...years),
     lastYear: Math.max(...years),

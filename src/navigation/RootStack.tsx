@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useState } from 'react';
 
-import { AccountFormScreen } from '@/features/accounts/screens/AccountFormScreen';
+import { AccountEditorScreen } from '@/features/accounts/screens/AccountEditorScreen';
 import { UpdateBalancesScreen } from '@/features/accounts/screens/UpdateBalancesScreen';
 import { BackupScreen } from '@/features/backup/screens/BackupScreen';
 import { RecoveryScreen } from '@/features/backup/screens/RecoveryScreen';
@@ -27,7 +27,7 @@ import { PlanBaseScreen } from '@/features/year-plan/screens/PlanBaseScreen';
 import { useStoredLedger } from '@/providers/LedgerProvider';
 import { useTheme } from '@/providers/ThemeProvider';
 
-import { AccountDetailRoute } from './AccountDetailRoute';
+import { OneAccountRoute } from './OneAccountRoute';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -59,8 +59,8 @@ export function RootStack(): ReactNode {
             <Stack.Screen name="DueWithdrawals" component={DueWithdrawalsScreen} />
             <Stack.Screen name="Regulars" component={RegularsScreen} />
             <Stack.Screen name="EditRegular" component={EditRegularScreen} />
-            <Stack.Screen name="AccountDetail" component={AccountDetailRoute} />
-            <Stack.Screen name="AccountForm" component={AccountFormScreen} />
+            <Stack.Screen name="OneAccount" component={OneAccountRoute} />
+            <Stack.Screen name="AccountEditor" component={AccountEditorScreen} />
             <Stack.Screen name="UpdateBalances" component={UpdateBalancesScreen} />
             <Stack.Screen name="Minimum" component={MinimumScreen} />
             <Stack.Screen name="Allowance" component={AllowanceScreen} />

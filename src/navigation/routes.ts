@@ -24,8 +24,8 @@ declare global {
       DueWithdrawals: undefined;
       Regulars: undefined;
       EditRegular: { regular: RegularWithdrawal };
-      AccountDetail: { id: string };
-      AccountForm: { id?: string };
+      OneAccount: { id: string };
+      AccountEditor: { id?: string };
       /** Every account on show, or just this one. */
       UpdateBalances: { accountId?: string };
       Minimum: { accountId: string; minimumId?: string };

@@ -12,7 +12,7 @@ import { createRequiredContext } from './requiredContext';
 import { useServices } from './ServicesProvider';
 
 /** Writes run one at a time, and screens see each only once it is stored. */
-export interface LedgerActions extends Pick<LedgerStore, 'dump' | 'loadReplaced'> {
+interface LedgerActions extends Pick<LedgerStore, 'dump' | 'loadReplaced'> {
   setUp: (answers: SetupAnswers) => Promise<unknown>;
   change: (change: LedgerChange) => Promise<{ before: Ledger; after: Ledger }>;
   replace: (ledger: Ledger) => Promise<unknown>;

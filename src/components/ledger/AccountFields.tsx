@@ -11,7 +11,7 @@ import { useToday } from '@/providers/TodayProvider';
 import { FormField } from '../ui/form/FormField';
 import { PickerRow } from '../ui/form/PickerRow';
 import { Group } from '../ui/Group';
-import { ACCOUNT_ICONS } from './accountIcons';
+import { ICON_FOR_TYPE } from './accountIcons';
 import { AmountField } from './AmountField';
 import type { AccountsForm } from './useAccountsForm';
 
@@ -48,7 +48,7 @@ export function AccountFields({ control, index, isNew }: AccountFieldsProps): Re
       <Group>
         <PickerRow
           label="Account type"
-          icon={ACCOUNT_ICONS[type.value]}
+          icon={ICON_FOR_TYPE[type.value]}
           options={TYPES}
           value={type.value}
           onChange={(picked) => {

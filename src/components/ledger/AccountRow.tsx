@@ -5,7 +5,7 @@ import type { Account } from '@/domain/model';
 import { useFormat } from '@/providers/FormatProvider';
 
 import { Row } from '../ui/Row';
-import { ACCOUNT_ICONS } from './accountIcons';
+import { ICON_FOR_TYPE } from './accountIcons';
 
 interface AccountRowProps {
   account: Pick<Account, 'name' | 'type' | 'balance'>;
@@ -19,7 +19,7 @@ export function AccountRow({ account, onPress }: AccountRowProps): ReactNode {
       title={account.name}
       detail={accountTypeName(account.type)}
       value={format.money(account.balance)}
-      icon={ACCOUNT_ICONS[account.type]}
+      icon={ICON_FOR_TYPE[account.type]}
       mark={null}
       onPress={onPress}
     />

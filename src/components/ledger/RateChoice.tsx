@@ -1,50 +1,14 @@
 import type { ReactNode } from 'react';
-import { type Control, useController, useWatch } from 'react-hook-form';
-import { z } from 'zod/v3';
+import { useController } from 'react-hook-form';
 
 import { WITHDRAWAL_RATE_RANGE } from '@/domain/limits';
-import type { Rate } from '@/domain/model';
-import { orBlank, rateField } from '@/domain/money/numberFields';
 import { useFormat } from '@/providers/FormatProvider';
 
 import { Chips } from '../ui/Chips';
-import { useZodForm } from '../ui/form/useZodForm';
 import { RateField } from './RateField';
+import { PRESET_RATES, type RateForm } from './useRateForm';
 
-type RateControl = Control<
-  { preset: Rate | null; custom: string },
-  unknown,
-  Record<'preset' | 'custom', Rate | null>
->;
-
-export interface RateForm {
-  control: RateControl;
-  /** Undefined while there is no valid one. */
-  rate: Rate | undefined;
-  /** Why there is none. */
-  problem: string | undefined;
-}
-
-const PRESETS: Rate[] = [300, 400, 500];
-
-/** The state of a RateChoice. A custom rate, once typed, takes the place of the chip. */
-export function useRateForm(start: Rate): RateForm {
-  const format = useFormat();
-  const customRate = rateField(format, WITHDRAWAL_RATE_RANGE);
-  const { control } = useZodForm(
-    z.object({ preset: z.number().nullable(), custom: orBlank(customRate) }),
-    PRESETS.includes(start)
-      ? { preset: start, custom: '' }
-      : { preset: null, custom: format.rateText(start) },
-  );
-  const [preset, custom] = useWatch({ control, name: ['preset', 'custom'] });
-  if (preset !== null && custom.trim() === '') return { control, rate: preset, problem: undefined };
-
-  const { data, error } = customRate.safeParse(custom);
-  return { control, rate: data, problem: error?.issues[0]?.message };
-}
-
-export function RateChoice({ control, large }: { control: RateControl; large?: boolean }): ReactNode {
+export function RateChoice({ control, large }: { control: RateForm['control']; large?: boolean }): ReactNode {
   const format = useFormat();
   const { field: preset } = useController({ control, name: 'preset' });
   const { field: custom } = useController({ control, name: 'custom' });
@@ -55,7 +19,7 @@ export function RateChoice({ control, large }: { control: RateControl; large?: b
       <Chips
         label="Rate"
         large={large}
-        options={PRESETS.map((value) => ({ value, title: format.percent(value) }))}
+        options={PRESET_RATES.map((value) => ({ value, title: format.percent(value) }))}
         value={custom.value.trim() === '' ? preset.value : undefined}
         onChange={(rate) => {
           preset.onChange(rate);

@@ -2,7 +2,7 @@ import type { AccountType } from '@/domain/model';
 
 import type { IconName } from '../ui/Icon';
 
-export const ACCOUNT_ICONS: Record<AccountType, IconName> = {
+export const ICON_FOR_TYPE: Record<AccountType, IconName> = {
   '401k': 'briefcase',
   IRA: 'umbrella',
   Roth: 'sun',

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/providers/ThemeProvider';
@@ -34,8 +34,7 @@ export function Notice({
   announced,
   mainAction,
   otherActions,
-  children,
-}: PropsWithChildren<NoticeProps>): ReactNode {
+}: NoticeProps): ReactNode {
   const { isCramped } = useTheme();
   const iconSize = useIconSize();
   useAnnouncement(announced ? text : undefined);
@@ -47,7 +46,6 @@ export function Notice({
           <Text>{text}</Text>
         </Surface>
       </View>
-      {children}
       {(mainAction ?? otherActions) && (
         <View style={styles.actions}>
           {otherActions?.map((action) => (

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-export interface Task {
+interface Task {
   isBusy: boolean;
   /** Resolves true once the work is done. A second tap while it runs does nothing and resolves false. */
   run: (work: () => Promise<unknown>) => Promise<boolean>;

@@ -1,7 +1,7 @@
 import { requireExactTotals } from '@/domain/change';
 import { isCalendarDate } from '@/domain/dates';
 import { MAX_BALANCE_MAJOR, MAX_WITHDRAWAL_MAJOR, MAX_WITHDRAWALS_A_YEAR } from '@/domain/limits';
-import type { Ledger, Payment, RegularWithdrawal, Withdrawal } from '@/domain/model';
+import type { Ledger, PaymentDetails, RegularWithdrawal, Withdrawal } from '@/domain/model';
 import { minorUnitsPer } from '@/domain/money/currencies';
 import { repeatDate } from '@/domain/regulars/schedule';
 import { allowanceFor } from '@/domain/yearPlan/yearPlans';
@@ -60,7 +60,7 @@ export function requireConsistent(ledger: Ledger): void {
 }
 
 function hasPossibleAmounts(
-  { amount, taxWithheld, opening }: Payment & Partial<Withdrawal>,
+  { amount, taxWithheld, opening }: PaymentDetails & Partial<Withdrawal>,
   unit: number,
 ): boolean {
   // An opening total stands for many withdrawals, so the ceiling on one does not apply.

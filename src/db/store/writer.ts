@@ -6,7 +6,7 @@ import { isFallbackFor } from './root';
 import type { Survey } from './survey';
 import { removeValues, seal, writeValues } from './values';
 
-export interface Writer {
+interface Writer {
   /** The storage as it really is, without what failed commits left in it. */
   storage: KeyValueStorage;
   /** Writes the draft's years and then its root, which is the moment that it counts as saved. */

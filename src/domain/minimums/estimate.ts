@@ -26,7 +26,7 @@ interface TableNotes {
   notCovered: string[];
 }
 
-export type MinimumEstimate = (Due & TableNotes) | (NoAmount & Pick<TableNotes, 'notCovered'>);
+type MinimumEstimate = (Due & TableNotes) | (NoAmount & Pick<TableNotes, 'notCovered'>);
 
 type Estimator = (period: LegalPeriod, working: MinimumWorking, currency: string) => Due | NoAmount;
 

@@ -1,7 +1,7 @@
 import { findAccount } from '../accounts';
 import { sumOf } from '../arithmetic';
 import { plusDays, plusMonths, yearFrom } from '../dates';
-import type { AccountType, CalendarDate, Ledger, Money, Payment } from '../model';
+import type { AccountType, CalendarDate, Ledger, Money, PaymentDetails } from '../model';
 import { entriesInPeriod, type OpeningQuestion } from '../withdrawals/openingTotals';
 import { includesAccount, lastDayOf, type MinimumPool, minimumPools } from './pools';
 
@@ -41,7 +41,7 @@ const MONTHS_LOOKED_BACK = 60;
 const OUTSIDE_RETIREMENT_PLANS: AccountType[] = ['Brokerage', 'Cash', 'TFSA', 'ISA'];
 
 /** All that left the account, tax included. Of a rollover or a Roth conversion, only the tax. */
-export function amountTowardsMinimum(ledger: Ledger, payment: Payment): Money {
+function amountTowardsMinimum(ledger: Ledger, payment: PaymentDetails): Money {
   const destination = findAccount(ledger, payment.movedToAccountId);
   const isRollover = destination !== undefined && !OUTSIDE_RETIREMENT_PLANS.includes(destination.type);
   return isRollover ? payment.taxWithheld : payment.amount;

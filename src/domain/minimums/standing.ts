@@ -5,7 +5,7 @@ import { includesAccount, lastDayOf, minimumPools } from './pools';
 import { type MinimumProgress, MONTHS_TO_MAKE_UP, progressOf } from './progress';
 
 /** Where one account stands with its minimums. */
-export interface MinimumStanding {
+interface MinimumStanding {
   /** The periods to show, earliest first. */
   periods: MinimumProgress[];
   /** Its most recent minimum. A new one starts from its owner, and never from its figures. */

@@ -1,6 +1,7 @@
-import { fractionOf, WHOLE } from '../arithmetic';
+import { fractionOf } from '../arithmetic';
 import { type LedgerChange, Refusal, withPlan } from '../change';
-import type { Ledger, Money, Payment, RequiredMinimum, Withdrawal, YearPlan } from '../model';
+import type { Ledger, Money, PaymentDetails, RequiredMinimum, Withdrawal, YearPlan } from '../model';
+import { allowanceFor } from '../yearPlan/yearPlans';
 import { minorUnitsPer, requireCurrency } from './currencies';
 import { createMoneyFormat, type MoneyFormat } from './moneyFormat';
 
@@ -65,12 +66,16 @@ function rescaleYearPlan(yearPlan: YearPlan, { entered, derived }: Rescale): Yea
   return {
     ...yearPlan,
     base,
-    allowance: fractionOf(base, yearPlan.rate, WHOLE),
+    allowance: allowanceFor(base, yearPlan.rate),
     startOfYearTotal: total(yearPlan.startOfYearTotal),
   };
 }
 
-function rescalePayment<Kind extends Payment>(payment: Kind, what: string, { entered }: Rescale): Kind {
+function rescalePayment<Kind extends PaymentDetails>(
+  payment: Kind,
+  what: string,
+  { entered }: Rescale,
+): Kind {
   return {
     ...payment,
     amount: entered(payment.amount, what),

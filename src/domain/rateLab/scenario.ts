@@ -20,7 +20,7 @@ export interface Scenario extends Retirement, Record<(typeof RATE_FIELDS)[number
 export type TypedScenario = Record<keyof Scenario, string>;
 
 type Field<Value> = z.ZodType<Value, z.ZodTypeDef, string>;
-export type ScenarioSchema = z.ZodObject<{ [Name in keyof Scenario]: Field<Scenario[Name]> }>;
+type ScenarioSchema = z.ZodObject<{ [Name in keyof Scenario]: Field<Scenario[Name]> }>;
 
 const FEE_RANGE = { min: 0, max: 500 };
 const FEWEST_YEARS = 10;

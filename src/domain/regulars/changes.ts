@@ -1,5 +1,5 @@
 import { inOrder, type LedgerChange, Refusal, withRecord } from '../change';
-import type { CalendarDate, Frequency, Ledger, Payment, RegularWithdrawal } from '../model';
+import type { CalendarDate, Frequency, Ledger, PaymentDetails, RegularWithdrawal } from '../model';
 import type { BalanceAnswer } from '../withdrawals/balanceEffects';
 import { paymentOf, requireValidPayment, saveWithdrawal, type WithdrawalDraft } from '../withdrawals/changes';
 import { nextDueDate, type Occurrence } from './schedule';
@@ -20,7 +20,7 @@ export function startRegular(id: string, first: WithdrawalDraft, frequency: Freq
 
 export function editRegular(
   id: string,
-  payment: Payment,
+  payment: PaymentDetails,
   frequency: Frequency,
   nextDate: CalendarDate,
 ): LedgerChange {

@@ -1,11 +1,10 @@
 import { requireAccount } from '../accounts';
-import { sumOf } from '../arithmetic';
 import { type DateSpan, isWithin, plusDays, yearOf, yearSpan } from '../dates';
 import { type YearFigures, yearFigures } from '../figures';
-import type { Account, CalendarDate, Ledger, Money, Withdrawal, YearPlan } from '../model';
+import type { Account, CalendarDate, Ledger, Withdrawal, YearPlan } from '../model';
 import { monthlyTotals, type MonthTotal } from '../months';
 import { entriesInPeriod, type OpeningQuestion, openingSpan } from '../withdrawals/openingTotals';
-import { countedAmount } from '../withdrawals/totals';
+import { type Totals, totalsOf } from '../withdrawals/totals';
 import { findYearPlan, recordedYears } from '../yearPlan/yearPlans';
 import { isCalendarYear } from './years';
 
@@ -14,19 +13,6 @@ export interface ReportRow extends Withdrawal {
   destination: Account | null;
   /** For an opening total, the days of the period that it stands for. */
   covers: DateSpan | null;
-}
-
-/** taken − moved = withdrawn, and withdrawn − tax = received. */
-export interface ReportTotals {
-  /** What left the accounts, before tax. */
-  taken: Money;
-  /** What reached the user's other accounts. */
-  moved: Money;
-  withdrawn: Money;
-  tax: Money;
-  received: Money;
-  /** The part that was entered as opening totals. */
-  opening: Money;
 }
 
 /** All that the Reports screen, the PDF and the tax export say about one year. */
@@ -38,7 +24,7 @@ export interface Report {
   recordsBeginOn: CalendarDate;
   /** Oldest first. */
   rows: ReportRow[];
-  totals: ReportTotals;
+  totals: Totals;
   hasMoves: boolean;
   months: (MonthTotal & { rows: ReportRow[] })[];
   /** Those that money left, archived ones too. */
@@ -71,14 +57,6 @@ export function buildReport(ledger: Ledger, period: DateSpan, today: CalendarDat
       .filter((group) => group.rows.length > 0),
     plan: plan ? { ...plan, ...yearFigures(ledger, plan) } : null,
   };
-}
-
-export function totalsOf(entries: Withdrawal[]): ReportTotals {
-  const taken = sumOf(entries, (entry) => entry.amount);
-  const withdrawn = sumOf(entries, countedAmount);
-  const tax = sumOf(entries, (entry) => entry.taxWithheld);
-  const opening = sumOf(entries, (entry) => (entry.opening ? entry.amount : 0));
-  return { taken, moved: taken - withdrawn, withdrawn, tax, received: withdrawn - tax, opening };
 }
 
 /** Every opening total that the period splits, whether or not the user has divided it yet. */

@@ -3,8 +3,8 @@ import { reportOn, taxAndMoves, withSplits } from '../../../test/reports';
 import { sumOf } from '../arithmetic';
 import { ALL_TIME, yearFrom, yearSpan } from '../dates';
 import { CALENDAR_YEAR, defaultTaxYear, TAX_YEARS, taxYearSpan } from '../taxYears';
-import { withdrawnIn } from '../withdrawals/totals';
-import { buildReport, splitsOf, totalsOf } from './report';
+import { withdrawnIn, totalsOf } from '../withdrawals/totals';
+import { buildReport, splitsOf } from './report';
 import { likeliestReportYear, reportYears, yearName } from './years';
 
 const takenOn = (...dates: string[]) =>

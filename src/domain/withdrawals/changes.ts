@@ -1,7 +1,7 @@
 import { requireAccount } from '../accounts';
 import { type LedgerChange, Refusal, withPlan } from '../change';
 import { isCalendarDate } from '../dates';
-import type { Account, CalendarDate, Ledger, Money, Payment, Withdrawal } from '../model';
+import type { Account, CalendarDate, Ledger, Money, PaymentDetails, Withdrawal } from '../model';
 import {
   type BalanceAnswer,
   type BalanceEffect,
@@ -14,18 +14,24 @@ import {
 import { findWithdrawal, withEntry, withoutEntry } from './collection';
 
 /** A form picks its id when it opens, so saving it twice makes one entry. */
-export interface WithdrawalDraft extends Payment {
+export interface WithdrawalDraft extends PaymentDetails {
   id: string;
   date: CalendarDate;
 }
 
 export const TAX_ABOVE_AMOUNT = 'The tax is part of the amount, so it cannot be more than the amount.';
 
-export function paymentOf({ accountId, amount, taxWithheld, movedToAccountId, note }: Payment): Payment {
+export function paymentOf({
+  accountId,
+  amount,
+  taxWithheld,
+  movedToAccountId,
+  note,
+}: PaymentDetails): PaymentDetails {
   return { accountId, amount, taxWithheld, movedToAccountId, note };
 }
 
-export function requireValidPayment(ledger: Ledger, payment: Payment): void {
+export function requireValidPayment(ledger: Ledger, payment: PaymentDetails): void {
   requireAccount(ledger, payment.accountId);
   if (payment.movedToAccountId !== null) requireAccount(ledger, payment.movedToAccountId);
   if (payment.amount <= 0) throw new Refusal('The amount must be more than zero.');

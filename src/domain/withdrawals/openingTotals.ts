@@ -10,7 +10,7 @@ export interface OpeningQuestion {
   since: CalendarDate;
 }
 
-export interface PeriodEntries {
+interface PeriodEntries {
   /** Oldest first. An opening total that the period splits has only the part that falls inside. */
   entries: Withdrawal[];
   /** Opening totals that are left out of `entries` until the user has answered. */

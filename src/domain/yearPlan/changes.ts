@@ -32,7 +32,7 @@ export function correctedBase(ledger: Ledger, plan: YearPlan): Money {
 }
 
 /** Later years start from the balances again. The custom amount is remembered. */
-export const stopUsingCustomBase: LedgerChange = (ledger) => withPlan(ledger, { baseMode: 'startOfYear' });
+const stopUsingCustomBase: LedgerChange = (ledger) => withPlan(ledger, { baseMode: 'startOfYear' });
 
 export const correctBase: LedgerChange = inOrder(
   stopUsingCustomBase,

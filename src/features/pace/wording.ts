@@ -1,4 +1,5 @@
 import { paceSentence } from '@/components/ledger/paceSentence';
+import { openingLabel } from '@/domain/dateFormat';
 import { isWithin, yearOf } from '@/domain/dates';
 import type { CalendarDate, Money, Withdrawal } from '@/domain/model';
 import { paceOn } from '@/domain/pace';
@@ -7,8 +8,7 @@ import type { MonthProgress, YearProgress } from '@/domain/yearProgress';
 import type { Format } from '@/providers/FormatProvider';
 
 export function openingTitle(entry: Withdrawal, format: Format): string {
-  const { from, to } = openingSpan(entry);
-  return `Total from ${format.shortDate(from)} to ${format.shortDate(to)}`;
+  return openingLabel(openingSpan(entry), format.shortDate);
 }
 
 /** Where the year stands, or how it ended. */

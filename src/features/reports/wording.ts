@@ -1,18 +1,11 @@
-import type { DateSpan } from '@/domain/dates';
-import type { CalendarDate } from '@/domain/model';
+import { openingLabel, type WriteDate } from '@/domain/dateFormat';
 import { countOf } from '@/domain/plural';
 import type { Report, ReportRow } from '@/domain/reports/report';
 import type { Format } from '@/providers/FormatProvider';
 
-type WriteDate = (date: CalendarDate) => string;
-
-export function spanInWords({ from, to }: DateSpan, writeDate: WriteDate): string {
-  return `${writeDate(from)} to ${writeDate(to)}`;
-}
-
 /** The user's note, after the label of an opening total. */
 export function rowNote({ covers, note }: ReportRow, writeDate: WriteDate): string {
-  return [covers && `Total from ${spanInWords(covers, writeDate)}`, note].filter(Boolean).join('. ');
+  return [covers && openingLabel(covers, writeDate), note].filter(Boolean).join('. ');
 }
 
 /** What a reader must know before taking the totals for the whole year's. Empty when there is nothing. */

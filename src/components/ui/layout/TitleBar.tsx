@@ -9,7 +9,7 @@ import { Surface } from '../Surface';
 import { Text } from '../Text';
 import { Spread } from './Spread';
 
-export interface TitleBarProps {
+interface TitleBarProps {
   title: string;
   exit?: { label: 'Back' | 'Close'; onPress: () => void };
   accessory?: ReactNode;

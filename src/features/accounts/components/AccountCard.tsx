@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { ACCOUNT_ICONS } from '@/components/ledger/accountIcons';
+import { ICON_FOR_TYPE } from '@/components/ledger/accountIcons';
 import { Figure } from '@/components/ui/Figure';
 import { FigureTiles } from '@/components/ui/FigureTiles';
 import { Spread } from '@/components/ui/layout/Spread';
 import { Pill } from '@/components/ui/Pill';
 import { Tile } from '@/components/ui/Tile';
 import { accountTypeName } from '@/domain/accounts';
-import { sumOf } from '@/domain/arithmetic';
-import { yearOf } from '@/domain/dates';
 import type { Account, Withdrawal } from '@/domain/model';
-import { countedAmount } from '@/domain/withdrawals/totals';
+import { totalsFrom } from '@/domain/withdrawals/totals';
 import { useFormat } from '@/providers/FormatProvider';
 
 interface AccountCardProps {
@@ -22,21 +20,19 @@ interface AccountCardProps {
 
 export function AccountCard({ account, year, entries }: AccountCardProps): ReactNode {
   const format = useFormat();
-  const taken = entries.filter((entry) => entry.accountId === account.id);
-  const writeDate = yearOf(account.balanceTypedOn) === year ? format.dayAndMonth : format.fullDate;
 
   return (
     <Tile ground="brand">
       <Spread>
-        <Pill label={accountTypeName(account.type)} icon={ACCOUNT_ICONS[account.type]} ground="tile" />
+        <Pill label={accountTypeName(account.type)} icon={ICON_FOR_TYPE[account.type]} ground="tile" />
         {account.archived && <Pill label="Archived" icon="archive" ground="caution" />}
       </Spread>
       <Figure label="Balance" value={format.money(account.balance)} variant="headline" />
       <FigureTiles
         ground="tile"
         figures={[
-          { label: `Withdrawn in ${year}`, value: format.money(sumOf(taken, countedAmount)) },
-          { label: 'Last updated', value: writeDate(account.balanceTypedOn) },
+          { label: `Withdrawn in ${year}`, value: format.money(totalsFrom(account.id, entries).withdrawn) },
+          { label: 'Last updated', value: format.dateSeenFrom(year, account.balanceTypedOn) },
         ]}
       />
     </Tile>

@@ -30,7 +30,7 @@ export function ActiveAccounts(): ReactNode {
           <AccountRow
             key={account.id}
             account={account}
-            onPress={() => navigation.navigate('AccountDetail', { id: account.id })}
+            onPress={() => navigation.navigate('OneAccount', { id: account.id })}
           />
         ))}
         {hiddenAccounts.length > 0 && (

@@ -23,7 +23,7 @@ export function ArchivedAccounts(): ReactNode {
             detail={accountTypeName(type)}
             icon="archive"
             accessibilityHint="Opens it to look at or restore"
-            onPress={() => navigation.navigate('AccountDetail', { id })}
+            onPress={() => navigation.navigate('OneAccount', { id })}
           />
         ))}
       </Group>

@@ -15,7 +15,7 @@ export function AccountsScreen(): ReactNode {
   const { accounts, canAddAccount } = useAccess();
   const add = (): void =>
     canAddAccount
-      ? navigation.navigate('AccountForm', {})
+      ? navigation.navigate('AccountEditor', {})
       : navigation.navigate('Paywall', { wanted: 'accounts' });
 
   return (

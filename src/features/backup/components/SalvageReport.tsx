@@ -6,6 +6,7 @@ import type { Salvage } from '@/db/types';
 import type { Ledger } from '@/domain/model';
 import { countOf } from '@/domain/plural';
 import { withdrawalCount } from '@/domain/withdrawals/collection';
+import { yearsWithWithdrawals } from '@/domain/withdrawals/totals';
 
 /** It shows before any lock, so it has no amounts and no names. */
 export function SalvageReport({
@@ -13,7 +14,7 @@ export function SalvageReport({
   lostYears,
   mayLackLastChange,
 }: Salvage & { ledger: Ledger }): ReactNode {
-  const keptYears = Object.keys(ledger.withdrawals).join(', ');
+  const keptYears = yearsWithWithdrawals(ledger).join(', ');
   const kept = `${countOf(ledger.accounts.length, 'account')}, your allowances and your settings.`;
   const keptWithdrawals = keptYears && `\n${countOf(withdrawalCount(ledger), 'withdrawal')} in ${keptYears}.`;
   return (

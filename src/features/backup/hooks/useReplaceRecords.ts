@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useSaveFailure } from '@/components/ledger/useSave';
+import { useSaveFailure } from '@/components/ledger/useSaveFailure';
 import { useShowMessage } from '@/components/ui/messages/MessageProvider';
 import { useTask } from '@/components/ui/useTask';
 import type { StoredLedger } from '@/db/types';

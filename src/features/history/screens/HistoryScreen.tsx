@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { HiddenYears } from '@/components/ledger/HiddenYears';
+import { NeedsPro } from '@/components/ledger/NeedsPro';
 import { ListScreen } from '@/components/ui/layout/Screen';
 import { Notice } from '@/components/ui/Notice';
 import { isWithin, yearSpan } from '@/domain/dates';
@@ -20,7 +20,7 @@ export function HistoryScreen(): ReactNode {
       keyExtractor={String}
       renderItem={({ item }) => <YearCard year={item} />}
     >
-      {!isPro && <HiddenYears />}
+      {!isPro && <NeedsPro wanted="history" />}
       {isPro && years.length === 1 && (
         <Notice text="This is your first year. Each new year will be added here." />
       )}

@@ -5,6 +5,7 @@ import { useSave } from '@/components/ledger/useSave';
 import { Group } from '@/components/ui/Group';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
+import { yearOf } from '@/domain/dates';
 import { dismissMinimums } from '@/domain/minimums/changes';
 import { type MinimumNotice, minimumsAboveAllowance } from '@/domain/minimums/notices';
 import type { Account } from '@/domain/model';
@@ -13,7 +14,7 @@ import { useFormat } from '@/providers/FormatProvider';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useToday } from '@/providers/TodayProvider';
 
-import { accountNames, deadlineName } from '../wording';
+import { accountNames } from '../wording';
 import { SplitNotice } from './SplitNotice';
 
 const ABOVE_ALLOWANCE = 'Your required minimums are more than your allowance. That can happen.';
@@ -49,9 +50,9 @@ export function MinimumHomeNotice({ notice }: { notice: MinimumNotice }): ReactN
 
   const { remaining, deadline, minimums } = notice.progress;
   const stillToTake = `${format.money(remaining)} still to take from ${accountNames(notice.accounts, 'or')}`;
-  const day = deadlineName(deadline, today, format);
+  const day = format.dateSeenFrom(yearOf(today), deadline);
   const shown = notice.accounts.find(({ id }) => hiddenAccounts.every((hidden) => hidden.id !== id));
-  const openAccount = shown && (() => navigation.navigate('AccountDetail', { id: shown.id }));
+  const openAccount = shown && (() => navigation.navigate('OneAccount', { id: shown.id }));
 
   if (notice.kind === 'overdue') {
     const [needingFigure] = notice.needingFigure;

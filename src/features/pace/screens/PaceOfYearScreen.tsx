@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { HiddenYears } from '@/components/ledger/HiddenYears';
+import { NeedsPro } from '@/components/ledger/NeedsPro';
 import { Screen } from '@/components/ui/layout/Screen';
 import { isWithin, yearSpan } from '@/domain/dates';
 import { useAccess } from '@/providers/EntitlementProvider';
@@ -13,5 +13,9 @@ export function PaceOfYearScreen({
 }: StaticScreenProps<ReactNavigation.RootParamList['PaceOfYear']>): ReactNode {
   const { year } = route.params;
   const isShown = isWithin(yearSpan(year).from, useAccess().dates);
-  return <Screen title={`Pace in ${year}`}>{isShown ? <YearPace year={year} /> : <HiddenYears />}</Screen>;
+  return (
+    <Screen title={`Pace in ${year}`}>
+      {isShown ? <YearPace year={year} /> : <NeedsPro wanted="history" />}
+    </Screen>
+  );
 }

@@ -4,11 +4,12 @@ import { Figure } from '@/components/ui/Figure';
 import { FigureTiles } from '@/components/ui/FigureTiles';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
+import { spanInWords } from '@/domain/dateFormat';
 import type { Report } from '@/domain/reports/report';
 import { yearName } from '@/domain/reports/years';
 import { useFormat } from '@/providers/FormatProvider';
 
-import { coverageNote, spanInWords } from '../wording';
+import { coverageNote } from '../wording';
 
 /** What the files will hold. */
 export function ReportSummary({ report }: { report: Report }): ReactNode {

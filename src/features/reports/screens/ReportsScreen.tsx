@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { ProRow } from '@/components/ledger/ProRow';
-import { Group } from '@/components/ui/Group';
+import { NeedsPro } from '@/components/ledger/NeedsPro';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Notice } from '@/components/ui/Notice';
+import { spanInWords } from '@/domain/dateFormat';
 import { buildReport } from '@/domain/reports/report';
 import { useAccess } from '@/providers/EntitlementProvider';
 import { useFormat } from '@/providers/FormatProvider';
@@ -15,11 +15,10 @@ import { ReportSummary } from '../components/ReportSummary';
 import { ShareButtons } from '../components/ShareButtons';
 import { YearPickers } from '../components/YearPickers';
 import { useReportYear } from '../hooks/useReportYear';
-import { spanInWords } from '../wording';
 
 export function ReportsScreen(): ReactNode {
   const { isPro } = useAccess();
-  return <Screen title="Reports">{isPro ? <Reports /> : <NeedsPro />}</Screen>;
+  return <Screen title="Reports">{isPro ? <Reports /> : <NeedsPro wanted="reports" />}</Screen>;
 }
 
 function Reports(): ReactNode {
@@ -39,17 +38,6 @@ function Reports(): ReactNode {
       )}
       <OpeningSplits period={choice.period} />
       {report && <ShareButtons report={report} />}
-    </>
-  );
-}
-
-function NeedsPro(): ReactNode {
-  return (
-    <>
-      <Notice text="Reports are part of Evendraw Pro, which has ended. All your records are kept." />
-      <Group>
-        <ProRow wanted="reports" title="Make a report" icon="file-text" />
-      </Group>
     </>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { AllowanceSum } from '@/components/ledger/AllowanceSum';
-import { RateChoice, type RateForm } from '@/components/ledger/RateChoice';
+import { RateChoice } from '@/components/ledger/RateChoice';
+import type { RateForm } from '@/components/ledger/useRateForm';
 import { FocusedTitle } from '@/components/ui/overlay/FocusedTitle';
 import { Text } from '@/components/ui/Text';
 import type { Money } from '@/domain/model';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { useRateForm } from '@/components/ledger/RateChoice';
-import { useSaveFailure } from '@/components/ledger/useSave';
+import { useRateForm } from '@/components/ledger/useRateForm';
+import { useSaveFailure } from '@/components/ledger/useSaveFailure';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/layout/Page';
 import { useTask } from '@/components/ui/useTask';
@@ -13,7 +13,7 @@ import { useTheme } from '@/providers/ThemeProvider';
 import { useSetupAccounts } from '../hooks/useSetupAccounts';
 import { useStep } from '../hooks/useStep';
 import { AccountsStep } from './AccountsStep';
-import { CurrencyStep, type CurrencyStepProps } from './CurrencyStep';
+import { FirstStep, type FirstStepProps } from './FirstStep';
 import { RateStep } from './RateStep';
 import { StepHeader } from './StepHeader';
 import { SummaryStep } from './SummaryStep';
@@ -21,7 +21,7 @@ import { SummaryStep } from './SummaryStep';
 const STARTING_RATE = 400;
 
 /** Holds every answer, so that none is lost between steps. */
-export function SetupSteps({ currency, onChangeCurrency }: CurrencyStepProps): ReactNode {
+export function SetupSteps({ currency, onChangeCurrency }: FirstStepProps): ReactNode {
   const { setUp } = useLedgerActions();
   const { haptics } = useServices();
   const { isCramped } = useTheme();
@@ -33,7 +33,7 @@ export function SetupSteps({ currency, onChangeCurrency }: CurrencyStepProps): R
 
   const answers = { currency, accounts, rate: rateForm.rate ?? STARTING_RATE };
   const steps = [
-    { content: <CurrencyStep currency={currency} onChangeCurrency={onChangeCurrency} /> },
+    { content: <FirstStep currency={currency} onChangeCurrency={onChangeCurrency} /> },
     { content: <AccountsStep form={form} />, problem },
     { content: <RateStep form={rateForm} base={totalBalance(accounts)} />, problem: rateForm.problem },
     {

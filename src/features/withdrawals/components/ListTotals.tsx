@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { Figure } from '@/components/ui/Figure';
 import { FigureTiles } from '@/components/ui/FigureTiles';
 import { Tile } from '@/components/ui/Tile';
-import { sumOf } from '@/domain/arithmetic';
 import type { Account, Withdrawal } from '@/domain/model';
-import { countedAmount } from '@/domain/withdrawals/totals';
+import { totalsFrom } from '@/domain/withdrawals/totals';
 import { useFormat } from '@/providers/FormatProvider';
 
 interface ListTotalsProps {
@@ -14,18 +13,12 @@ interface ListTotalsProps {
   account: Account | undefined;
 }
 
-/** An account's list also shows moves into it, which are no part of its totals. */
-export function takenFrom(account: Account | undefined, entries: Withdrawal[]): Withdrawal[] {
-  return account ? entries.filter((entry) => entry.accountId === account.id) : entries;
-}
-
 export function ListTotals({ entries, period, account }: ListTotalsProps): ReactNode {
   const format = useFormat();
-  const taken = takenFrom(account, entries);
-  const withdrawn = sumOf(taken, countedAmount);
+  const { withdrawn, tax, moved } = totalsFrom(account?.id, entries);
   const extras = [
-    { label: 'Tax withheld', note: 'Counted above', amount: sumOf(taken, (entry) => entry.taxWithheld) },
-    { label: 'Moved', note: 'Not counted', amount: sumOf(taken, (entry) => entry.amount) - withdrawn },
+    { label: 'Tax withheld', note: 'Counted above', amount: tax },
+    { label: 'Moved', note: 'Not counted', amount: moved },
   ].flatMap(({ amount, ...figure }) => (amount > 0 ? { ...figure, value: format.money(amount) } : []));
 
   return (

@@ -5,14 +5,11 @@ import { WithdrawalRow } from '@/components/ledger/WithdrawalRow';
 import { GroupSlice } from '@/components/ui/Group';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
-import { sumOf } from '@/domain/arithmetic';
 import { monthOf } from '@/domain/dates';
 import type { Account, Withdrawal } from '@/domain/model';
-import { countedAmount } from '@/domain/withdrawals/totals';
+import { totalsFrom } from '@/domain/withdrawals/totals';
 import { useFormat } from '@/providers/FormatProvider';
 import { SPACE } from '@/theme/tokens';
-
-import { takenFrom } from './ListTotals';
 
 interface ListedWithdrawalProps {
   entry: Withdrawal;
@@ -35,7 +32,7 @@ export function ListedWithdrawal({ entry, index, entries, account }: ListedWithd
         <View style={styles.heading}>
           <SectionTitle title={format.monthName(month)}>
             <Text tone="secondary">
-              {format.money(sumOf(takenFrom(account, entries.filter(isInMonth)), countedAmount))}
+              {format.money(totalsFrom(account?.id, entries.filter(isInMonth)).withdrawn)}
             </Text>
           </SectionTitle>
         </View>

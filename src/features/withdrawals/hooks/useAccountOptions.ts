@@ -1,4 +1,4 @@
-import { ACCOUNT_ICONS } from '@/components/ledger/accountIcons';
+import { ICON_FOR_TYPE } from '@/components/ledger/accountIcons';
 import type { PickerOption } from '@/components/ui/form/PickerRow';
 import type { Withdrawal } from '@/domain/model';
 import { touchesAccount } from '@/domain/withdrawals/totals';
@@ -21,7 +21,7 @@ export function useAccountOptions(saved?: Withdrawal): PickerOption<string>[] {
       value: account.id,
       title: account.name,
       detail: access.accounts.includes(account) ? format.money(account.balance) : status,
-      icon: ACCOUNT_ICONS[account.type],
+      icon: ICON_FOR_TYPE[account.type],
     };
   });
 }

@@ -2,13 +2,13 @@ import type { Control, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { useZodForm } from '@/components/ui/form/useZodForm';
-import { type CalendarDate, FREQUENCIES, type Frequency, type Payment } from '@/domain/model';
+import { type CalendarDate, FREQUENCIES, type Frequency, type PaymentDetails } from '@/domain/model';
 import { optionalAmountField, withdrawalAmountField } from '@/domain/money/numberFields';
 import { noteField } from '@/domain/textFields';
 import { TAX_ABOVE_AMOUNT } from '@/domain/withdrawals/changes';
 import { useFormat } from '@/providers/FormatProvider';
 
-export interface PaymentAnswers extends Payment {
+export interface PaymentAnswers extends PaymentDetails {
   date: CalendarDate;
   repeat: Frequency | null;
 }

@@ -2,7 +2,7 @@ import { useSave } from '@/components/ledger/useSave';
 import { useAsk } from '@/components/ui/overlay/QuestionHost';
 import { requireAccount } from '@/domain/accounts';
 import { inOrder } from '@/domain/change';
-import type { Payment, Withdrawal } from '@/domain/model';
+import type { PaymentDetails, Withdrawal } from '@/domain/model';
 import { logOccurrence, startRegular } from '@/domain/regulars/changes';
 import type { Occurrence } from '@/domain/regulars/schedule';
 import {
@@ -41,7 +41,7 @@ export function useWithdrawalActions({ start, saved, occurrence }: FormSubject):
   const ledger = useLedger();
   const format = useFormat();
   const today = useToday();
-  const describe = ({ amount, accountId, movedToAccountId }: Payment): string => {
+  const describe = ({ amount, accountId, movedToAccountId }: PaymentDetails): string => {
     const from = `from ${requireAccount(ledger, accountId).name}`;
     const route = movedToAccountId
       ? `moved ${from} to ${requireAccount(ledger, movedToAccountId).name}`

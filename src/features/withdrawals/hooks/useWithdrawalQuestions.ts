@@ -1,7 +1,7 @@
 import { useAsk } from '@/components/ui/overlay/QuestionHost';
 import { findAccount } from '@/domain/accounts';
 import { isWithin, yearOf } from '@/domain/dates';
-import type { CalendarDate, Money, Payment } from '@/domain/model';
+import type { CalendarDate, Money, PaymentDetails } from '@/domain/model';
 import type { BalanceAnswer } from '@/domain/withdrawals/balanceEffects';
 import type { BalanceDoubt } from '@/domain/withdrawals/changes';
 import { useAccess } from '@/providers/EntitlementProvider';
@@ -10,7 +10,10 @@ import { useLedger } from '@/providers/LedgerProvider';
 
 /** Each asks only when it applies, and resolves undefined if the user backs out. */
 interface WithdrawalQuestions {
-  askIfSpending: <Entry extends Payment>(payment: Entry, earlier: Payment) => Promise<Entry | undefined>;
+  askIfSpending: <Entry extends PaymentDetails>(
+    payment: Entry,
+    earlier: PaymentDetails,
+  ) => Promise<Entry | undefined>;
   askIfHidden: (date: CalendarDate) => Promise<true | undefined>;
   askAboutBalances: (doubts: BalanceDoubt[], subject: 'new' | 'change') => Promise<BalanceAnswer | undefined>;
 }

@@ -25,7 +25,7 @@ export function LogWithdrawalScreen({ route }: StaticScreenProps<Params>): React
 
   const addAccount = (): void => {
     navigation.goBack();
-    navigation.navigate('AccountForm', {});
+    navigation.navigate('AccountEditor', {});
   };
   return (
     <Screen kind="form" title="Log withdrawal">

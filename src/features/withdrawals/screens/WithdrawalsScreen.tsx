@@ -1,7 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { HiddenYears } from '@/components/ledger/HiddenYears';
+import { NeedsPro } from '@/components/ledger/NeedsPro';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
 import { ListScreen } from '@/components/ui/layout/Screen';
@@ -51,7 +51,7 @@ export function WithdrawalsScreen({
           <Row title="Regular withdrawals" icon="repeat" onPress={() => navigation.navigate('Regulars')} />
         </Group>
       )}
-      {!isShown && <HiddenYears />}
+      {!isShown && <NeedsPro wanted="history" />}
       {isShown && entries.length === 0 && (
         <EmptyState
           icon="inbox"

@@ -2,7 +2,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { AllowanceSum } from '@/components/ledger/AllowanceSum';
-import { RateChoice, useRateForm } from '@/components/ledger/RateChoice';
+import { RateChoice } from '@/components/ledger/RateChoice';
+import { useRateForm } from '@/components/ledger/useRateForm';
 import { useSave } from '@/components/ledger/useSave';
 import { useYearPlan } from '@/components/ledger/useYearPlan';
 import { Button } from '@/components/ui/Button';

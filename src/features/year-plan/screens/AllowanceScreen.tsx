@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { AllowanceSum } from '@/components/ledger/AllowanceSum';
-import { RateChoice, useRateForm } from '@/components/ledger/RateChoice';
+import { RateChoice } from '@/components/ledger/RateChoice';
 import { useChangeAllowance } from '@/components/ledger/useChangeAllowance';
+import { useRateForm } from '@/components/ledger/useRateForm';
 import { useYearPlan } from '@/components/ledger/useYearPlan';
 import { Button } from '@/components/ui/Button';
 import { useLeaveGuard } from '@/components/ui/form/useLeaveGuard';

@@ -1,6 +1,7 @@
 import { linearScale, linePath, type Point, roundTicks } from '@/components/chart/scales';
 import { monthOf } from '@/domain/dates';
-import { type Report, totalsOf } from '@/domain/reports/report';
+import { type Report } from '@/domain/reports/report';
+import { totalsOf } from '@/domain/withdrawals/totals';
 import type { Format } from '@/providers/FormatProvider';
 
 import { type Markup, markup } from './markup';

@@ -1,3 +1,4 @@
+import { spanInWords } from '@/domain/dateFormat';
 import { DISCLAIMER } from '@/domain/disclaimer';
 import type { Money } from '@/domain/model';
 import type { Report } from '@/domain/reports/report';
@@ -5,7 +6,7 @@ import { isCalendarYear, yearName } from '@/domain/reports/years';
 import type { Format } from '@/providers/FormatProvider';
 import type { Paper } from '@/services/types';
 
-import { coverageNote, spanInWords } from '../../wording';
+import { coverageNote } from '../../wording';
 import { type Markup, markup } from './markup';
 import { printStyles } from './printStyles';
 import { reportChart } from './reportChart';

@@ -1,10 +1,12 @@
 import { accountTypeName } from '@/domain/accounts';
+import { spanInWords } from '@/domain/dateFormat';
 import { type DateSpan, dayOf, monthOf, plusDays, yearOf } from '@/domain/dates';
-import { type Report, type ReportRow, type ReportTotals, totalsOf } from '@/domain/reports/report';
+import { type Report, type ReportRow } from '@/domain/reports/report';
+import { type Totals, totalsOf } from '@/domain/withdrawals/totals';
 import type { Format } from '@/providers/FormatProvider';
 import type { Paper } from '@/services/types';
 
-import { rowNote, spanInWords } from '../../wording';
+import { rowNote } from '../../wording';
 import { type Markup, markup } from './markup';
 import { type Column, tableSections } from './table';
 
@@ -82,7 +84,7 @@ function totalColumns(
   { totals, hasMoves }: Report,
   format: Format,
 ): (Column<{ rows: ReportRow[] }> | false)[] {
-  const column = (title: string, figure: keyof ReportTotals): Column<{ rows: ReportRow[] }> => ({
+  const column = (title: string, figure: keyof Totals): Column<{ rows: ReportRow[] }> => ({
     title,
     cell: ({ rows }) => format.amountText(totalsOf(rows)[figure]),
     total: format.amountText(totals[figure]),

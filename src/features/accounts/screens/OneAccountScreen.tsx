@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
+import { NeedsPro } from '@/components/ledger/NeedsPro';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Text } from '@/components/ui/Text';
@@ -17,12 +17,12 @@ import { AccountCard } from '../components/AccountCard';
 import { AccountWithdrawals } from '../components/AccountWithdrawals';
 import { useAccountActions } from '../hooks/useAccountActions';
 
-interface AccountDetailProps {
+interface OneAccountProps {
   id: string;
   minimumSection: ReactNode;
 }
 
-export function AccountDetailScreen({ id, minimumSection }: AccountDetailProps): ReactNode {
+export function OneAccountScreen({ id, minimumSection }: OneAccountProps): ReactNode {
   const navigation = useNavigation();
   const ledger = useLedger();
   const access = useAccess();
@@ -35,7 +35,7 @@ export function AccountDetailScreen({ id, minimumSection }: AccountDetailProps):
   if (access.hiddenAccounts.includes(account)) {
     return (
       <Screen title={account.name}>
-        <EmptyState icon="lock" title="Kept but hidden" text="Evendraw Pro shows every account." />
+        <NeedsPro wanted="accounts" />
       </Screen>
     );
   }
@@ -46,7 +46,7 @@ export function AccountDetailScreen({ id, minimumSection }: AccountDetailProps):
     <IconButton
       label="Edit account"
       icon="edit-2"
-      onPress={() => navigation.navigate('AccountForm', { id })}
+      onPress={() => navigation.navigate('AccountEditor', { id })}
     />
   );
 

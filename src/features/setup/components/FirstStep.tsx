@@ -10,12 +10,12 @@ import { TextButton } from '@/components/ui/TextButton';
 import { Tile } from '@/components/ui/Tile';
 import { CORNER, SPACE } from '@/theme/tokens';
 
-export interface CurrencyStepProps {
+export interface FirstStepProps {
   currency: string;
   onChangeCurrency: (code: string) => void;
 }
 
-export function CurrencyStep({ currency, onChangeCurrency }: CurrencyStepProps): ReactNode {
+export function FirstStep({ currency, onChangeCurrency }: FirstStepProps): ReactNode {
   const navigation = useNavigation();
   return (
     <>

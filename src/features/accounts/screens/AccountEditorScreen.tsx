@@ -8,9 +8,9 @@ import { Screen } from '@/components/ui/layout/Screen';
 import { AllowanceStaysNote } from '../components/AllowanceStaysNote';
 import { useAccountEditor } from '../hooks/useAccountEditor';
 
-type Params = ReactNavigation.RootParamList['AccountForm'];
+type Params = ReactNavigation.RootParamList['AccountEditor'];
 
-export function AccountFormScreen({ route: { params } }: StaticScreenProps<Params>): ReactNode {
+export function AccountEditorScreen({ route: { params } }: StaticScreenProps<Params>): ReactNode {
   const { control, submit, isSaving } = useAccountEditor(params.id);
   const isNew = params.id === undefined;
   return (
