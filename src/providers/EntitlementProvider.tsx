@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 
 import { type Access, accessTo } from '@/domain/access';
+import { toCalendarDate } from '@/domain/dates';
 import type { CalendarDate } from '@/domain/model';
 import type { Entitlement } from '@/services/billing/types';
 
@@ -41,7 +42,10 @@ export function EntitlementProvider({ children }: PropsWithChildren): ReactNode 
   // The stores send nothing when a subscription simply runs out, so ask each day and on each return.
   useEffect(() => {
     if (!isLoaded) return undefined;
-    const refresh = (): void => void billing.refresh().then(() => setCheckedOn(today));
+    const refresh = (): void => {
+      const askedOn = toCalendarDate(clock.now());
+      void billing.refresh().then(() => setCheckedOn(askedOn));
+    };
     refresh();
     return clock.onJump(refresh);
   }, [billing, clock, isLoaded, today]);
