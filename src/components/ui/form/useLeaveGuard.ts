@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import { useCloseScreen } from '../layout/useCloseScreen';
 import { useAsk } from '../overlay/QuestionHost';
 
 /** Runs the form's last step and, if that resolves true, leaves. Further taps meanwhile or after do nothing. */
@@ -9,6 +10,7 @@ type LeaveAfter = (finish: () => Promise<boolean>) => Promise<void>;
 /** Asks before a half-filled form is left. */
 export function useLeaveGuard(hasUnsavedInput: boolean): LeaveAfter {
   const navigation = useNavigation();
+  const close = useCloseScreen();
   const ask = useAsk();
   const stage = useRef<'editing' | 'finishing' | 'finished'>('editing');
 
@@ -33,6 +35,6 @@ export function useLeaveGuard(hasUnsavedInput: boolean): LeaveAfter {
     });
     if (!isDone) return;
     stage.current = 'finished';
-    navigation.goBack();
+    close();
   };
 }

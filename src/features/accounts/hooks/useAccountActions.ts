@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useSave } from '@/components/ledger/useSave';
+import { useCloseScreen } from '@/components/ui/layout/useCloseScreen';
 import { useAsk } from '@/components/ui/overlay/QuestionHost';
 import { hasWithdrawals, removeAccount, restoreAccount } from '@/domain/accounts';
 import type { Account } from '@/domain/model';
@@ -36,6 +37,7 @@ interface AccountActions {
 
 export function useAccountActions(account: Account): AccountActions {
   const navigation = useNavigation();
+  const close = useCloseScreen();
   const { save, isSaving } = useSave();
   const offerBaseChange = useOfferBaseChange();
   const ask = useAsk();
@@ -45,8 +47,7 @@ export function useAccountActions(account: Account): AccountActions {
   const removal = REMOVALS[hasWithdrawals(ledger, id) ? 'archive' : 'delete'];
 
   const finish = (event: 'added' | 'removed'): Promise<void> => {
-    // The user may have gone back during a slow save.
-    if (navigation.isFocused()) navigation.goBack();
+    close();
     return offerBaseChange(account, event);
   };
 

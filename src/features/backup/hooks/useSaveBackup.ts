@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useSave } from '@/components/ledger/useSave';
+import { useCloseScreen } from '@/components/ui/layout/useCloseScreen';
 import { useAsk } from '@/components/ui/overlay/QuestionHost';
 import { useTask } from '@/components/ui/useTask';
 import { backupFile } from '@/db/backup';
@@ -10,7 +9,7 @@ import { useServices } from '@/providers/ServicesProvider';
 import { useToday } from '@/providers/TodayProvider';
 
 export function useSaveBackup(): { saveBackup: () => void; isBusy: boolean } {
-  const navigation = useNavigation();
+  const close = useCloseScreen();
   const { files } = useServices();
   const ledger = useLedger();
   const today = useToday();
@@ -34,7 +33,7 @@ export function useSaveBackup(): { saveBackup: () => void; isBusy: boolean } {
       cancelLabel: 'No, not yet',
     });
     const message = 'Backup saved.';
-    if (isSaved && (await save(recordBackup, { message })) && navigation.isFocused()) navigation.goBack();
+    if (isSaved && (await save(recordBackup, { message }))) close();
   };
 
   return { saveBackup, isBusy };

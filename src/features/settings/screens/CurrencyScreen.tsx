@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { CurrencyList } from '@/components/ledger/CurrencyList';
 import { useSave } from '@/components/ledger/useSave';
 import { Screen } from '@/components/ui/layout/Screen';
+import { useCloseScreen } from '@/components/ui/layout/useCloseScreen';
 import { useAsk } from '@/components/ui/overlay/QuestionHost';
 import { Text } from '@/components/ui/Text';
 import { changeCurrency } from '@/domain/money/changeCurrency';
@@ -11,7 +11,7 @@ import { requireCurrency } from '@/domain/money/currencies';
 import { useFormat } from '@/providers/FormatProvider';
 
 export function CurrencyScreen(): ReactNode {
-  const navigation = useNavigation();
+  const close = useCloseScreen();
   const format = useFormat();
   const ask = useAsk();
   const { save } = useSave();
@@ -25,7 +25,7 @@ export function CurrencyScreen(): ReactNode {
       answers: [{ value: true, label: 'Change currency' }],
     });
     const message = `The currency is now ${name}.`;
-    if (isConfirmed && (await save(changeCurrency(code, format), { message }))) navigation.goBack();
+    if (isConfirmed && (await save(changeCurrency(code, format), { message }))) close();
   };
 
   return (
