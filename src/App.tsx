@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { MessageProvider } from '@/components/ui/messages/MessageProvider';
 import { QuestionHost } from '@/components/ui/overlay/QuestionHost';
 import { LockGate } from '@/features/lock/components/LockGate';
@@ -26,7 +27,7 @@ export function App({ services }: { services: Services }): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppProviders services={services}>
-          {(fontsLoaded || fontError) && <Shell />}
+          <DoubleTapGuard>{(fontsLoaded || fontError) && <Shell />}</DoubleTapGuard>
           <ReminderScheduler />
         </AppProviders>
       </SafeAreaProvider>

@@ -6,7 +6,10 @@ import { CORNER } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface IconButtonProps extends Pick<TouchableProps, 'label' | 'onPress' | 'disabled' | 'ground'> {
+interface IconButtonProps extends Pick<
+  TouchableProps,
+  'label' | 'onPress' | 'disabled' | 'repeats' | 'ground'
+> {
   icon: IconName;
 }
 

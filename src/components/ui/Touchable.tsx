@@ -12,6 +12,7 @@ import { useTheme } from '@/providers/ThemeProvider';
 import type { GroundName } from '@/theme/palettes';
 import { SIZE } from '@/theme/tokens';
 
+import { useDoubleTapGuard } from './DoubleTapGuard';
 import { rememberOpener } from './overlay/opener';
 import { Surface } from './Surface';
 
@@ -22,6 +23,8 @@ export interface TouchableProps extends Pick<
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  /** It is meant to be tapped quickly again and again. */
+  repeats?: boolean;
   ground?: GroundName;
   narrowerBy?: number;
   style?: StyleProp<ViewStyle>;
@@ -32,6 +35,7 @@ export function Touchable({
   label,
   onPress,
   role = 'button',
+  repeats,
   ground,
   narrowerBy,
   style,
@@ -39,6 +43,7 @@ export function Touchable({
   ...rest
 }: PropsWithChildren<TouchableProps>): ReactNode {
   const { palette } = useTheme();
+  const guardAgainstDoubleTap = useDoubleTapGuard();
   const view = useRef<View>(null);
   const fill = ground && { backgroundColor: palette[ground].fill };
   return (
@@ -46,7 +51,8 @@ export function Touchable({
       ref={view}
       role={role}
       aria-label={label}
-      onPress={() => {
+      onPress={(tap) => {
+        if (!repeats) guardAgainstDoubleTap(tap);
         rememberOpener(view);
         onPress();
       }}

@@ -70,6 +70,7 @@ export function StartYearCard({
         <IconButton
           label="Previous start year"
           icon="chevron-left"
+          repeats
           ground="inset"
           disabled={year === FIRST_MARKET_YEAR}
           onPress={() => choose(year - 1)}
@@ -80,6 +81,7 @@ export function StartYearCard({
         <IconButton
           label="Next start year"
           icon="chevron-right"
+          repeats
           ground="inset"
           disabled={year === lastYear}
           onPress={() => choose(year + 1)}
