@@ -1,5 +1,5 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { AppRegistry, BackHandler } from 'react-native';
+import { AppRegistry, BackHandler, Platform } from 'react-native';
 
 // Only the native side is stood in for: the entry, the services and the storage format are the release's own.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
@@ -24,6 +24,7 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+const openTab = (name) => press(Platform.OS === 'ios' ? 'button' : 'tab', name);
 const type = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
 const expectToHear = async (figure) => expect(await screen.findByLabelText(figure)).toBeOnTheScreen();
 
@@ -62,14 +63,14 @@ test('the release entry sets up, logs a withdrawal, keeps it across a relaunch a
   screen.unmount();
   render(<Root />);
   await expectToHear('Monthly budget, $1,700.00, 10 months left');
-  await press('tab', 'Accounts');
+  await openTab('Accounts');
   await expectToHear(/^Savings, \$497,000.00/);
   for (const tab of ['Pace', 'Rate Lab', 'Settings']) {
-    await press('tab', tab);
+    await openTab(tab);
     expect(await screen.findByRole('heading', { name: tab })).toBeOnTheScreen();
   }
 
-  await press('tab', 'Home');
+  await openTab('Home');
   await press('button', /^Savings, \$3,000.00/);
   await press('button', 'Delete');
   await screen.findByRole('heading', { name: 'Delete this withdrawal?' });

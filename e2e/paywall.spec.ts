@@ -41,7 +41,7 @@ test('prices load on a retry, and the terms follow the chosen plan', async ({ ph
   await expect(phone.text('Pay $49.99 once. Nothing renews.')).toBeVisible();
 
   await phone.tap('Restore');
-  await expect(phone.dialog('No purchase found')).toBeVisible();
+  await expect(phone.dialog('Nothing was restored')).toBeVisible();
 });
 
 test('a refused purchase says so and grants nothing', async ({ phone }) => {

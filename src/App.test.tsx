@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, tap } from '../test/launchApp';
+import { launchApp, openTab, tap } from '../test/launchApp';
 import { ledgerWith } from '../test/ledgers';
 import { createLedgerStore } from './db/ledgerStore';
 
@@ -30,9 +30,9 @@ test('a screen that throws shows a calm message with a way back, and the data is
 
 test('a tab that throws leaves the backup within reach', async () => {
   await launchApp({ today, ledger });
-  await tap('Pace', 'tab');
+  await openTab('Pace');
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 
-  await tap('Settings', 'tab');
+  await openTab('Settings');
   expect(await screen.findByRole('button', { name: /^Save a backup/ })).toBeOnTheScreen();
 });

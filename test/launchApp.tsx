@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createMemoryStorage } from '../dev/standIns/memoryStorage';
 import { createStandIns } from '../dev/standIns/standIns';
@@ -38,3 +39,5 @@ export async function tap(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await settle();
 }
+
+export const openTab = (name) => tap(name, Platform.OS === 'ios' ? 'button' : 'tab');

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { launchApp, tap } from './launchApp';
+import { launchApp, openTab, tap } from './launchApp';
 import { ledgerWith } from './ledgers';
 
 const today = '2027-03-01';
 
 async function openSettings(pro = false) {
   const services = await launchApp({ today, ledger: ledgerWith({ today }), pro });
-  await tap('Settings', 'tab');
+  await openTab('Settings');
   return services;
 }
 

@@ -10,7 +10,7 @@ const USES: Record<string, string> = {
   'android.permission.RECEIVE_BOOT_COMPLETED': 'Keeping reminders after a restart',
   'android.permission.USE_BIOMETRIC': 'The app lock',
   'android.permission.USE_FINGERPRINT': 'The app lock before Android 9',
-  'android.permission.VIBRATE': 'The tick on saving',
+  'android.permission.VIBRATE': 'A reminder’s vibration before Android 8',
   'com.android.vending.BILLING': 'Evendraw Pro',
 };
 

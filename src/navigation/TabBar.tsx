@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -21,6 +21,8 @@ const TABS: { name: keyof TabRoutes; icon: IconName }[] = [
 
 const LABELS_IN_EMS = widthInEms(TABS.map((tab) => tab.name).join(''));
 const NARROW_PHONE = 360;
+// VoiceOver has no trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles(createStyles);
@@ -33,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             label={name}
             aria-selected={isActive}
             ground={isActive ? 'activeTab' : 'tabBar'}

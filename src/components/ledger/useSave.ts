@@ -7,8 +7,6 @@ import { useShowMessage } from '../ui/messages/MessageProvider';
 import { useTask } from '../ui/useTask';
 import { useSaveFailure } from './useSaveFailure';
 
-export { useSaveFailure };
-
 interface SaveOptions {
   /** What happened, shown and announced once it is saved. */
   message?: string;

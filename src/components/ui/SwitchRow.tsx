@@ -35,6 +35,8 @@ const createStyles = ({ palette }: Theme) =>
   StyleSheet.create({
     track: {
       width: 52,
+      // Yoga ignores the basis of a line's only flexible child, and the switch would then never wrap.
+      flexShrink: 1,
       padding: 2,
       borderRadius: CORNER.pill,
       borderWidth: 2,

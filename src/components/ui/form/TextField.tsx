@@ -1,5 +1,5 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useId, useState } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { type Theme, useStyles, useTheme } from '@/providers/ThemeProvider';
 import { CORNER, SIZE, SPACE } from '@/theme/tokens';
@@ -37,6 +37,9 @@ export interface TextFieldProps extends InputOptions {
 // A phone's multiline field grows by itself; a browser's has to be told.
 const GROWS_WITH_TEXT: object = { fieldSizing: 'content' };
 
+// TalkBack drops a field's own label once it holds text.
+const READS_VISIBLE_LABEL = Platform.OS === 'android';
+
 const BORDER = 2;
 const BOX_INSET = SPACE.md + BORDER;
 
@@ -56,6 +59,7 @@ export function TextField({
   const styles = useStyles(createStyles);
   const { palette, textScale } = useTheme();
   const { lineWidth } = useSurface();
+  const labelId = useId();
   const [isFocused, setFocused] = useState(false);
   useAnnouncement(error && `${label}: ${error}`);
 
@@ -74,8 +78,10 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <Spread aria-hidden>
-        <Text variant="label">{optional ? `${label} (optional)` : label}</Text>
+      <Spread aria-hidden={!READS_VISIBLE_LABEL}>
+        <Text variant="label" id={labelId}>
+          {optional ? `${label} (optional)` : label}
+        </Text>
         {aside ? (
           <Text variant="caption" tone="secondary">
             {aside}
@@ -87,9 +93,12 @@ export function TextField({
           {affix(prefix)}
           <TextInput
             aria-label={label}
+            aria-labelledby={READS_VISIBLE_LABEL ? labelId : undefined}
             accessibilityHint={[optional && 'Optional', note].filter(Boolean).join('. ')}
             allowFontScaling={false}
             autoComplete="off"
+            // Without a return key, iOS gives its number pad no way to be put away.
+            returnKeyType="done"
             submitBehavior="blurAndSubmit"
             placeholderTextColor={palette.tile.secondary}
             cursorColor={palette.tile.emphasis}

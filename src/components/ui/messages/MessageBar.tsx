@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACE.xs,
   },
-  text: { flexGrow: 1, flexBasis: 190, paddingLeft: SPACE.sm },
+  text: { flexGrow: 1, flexShrink: 0, flexBasis: 190, paddingLeft: SPACE.sm },
   actions: { columnGap: 0 },
 });

@@ -25,7 +25,7 @@ export function FocusedTitle({
   }, [screenReader, title]);
 
   return (
-    <Text ref={heading} variant={variant} heading={2}>
+    <Text ref={heading} accessible variant={variant} heading={2}>
       {title}
     </Text>
   );

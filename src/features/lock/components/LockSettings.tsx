@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { ProRow } from '@/components/ledger/ProRow';
 import { usePhoneSetting } from '@/components/ledger/usePhoneSetting';
-import { useSave, useSaveFailure } from '@/components/ledger/useSave';
+import { useSave } from '@/components/ledger/useSave';
+import { useSaveFailure } from '@/components/ledger/useSaveFailure';
 import { Group } from '@/components/ui/Group';
 import { useShowMessage } from '@/components/ui/messages/MessageProvider';
 import { SwitchRow } from '@/components/ui/SwitchRow';

@@ -14,7 +14,7 @@ export function useRestorePurchases(): { restore: () => Promise<unknown>; isRest
     const { isPro } = await billing.restore();
     if (isPro) return showMessage({ text: 'Evendraw Pro is restored.' });
     void ask({
-      title: 'No purchase found',
+      title: 'Nothing was restored',
       text: 'Check that this phone is signed in to the store account that bought Evendraw Pro, and that the plan has not ended.',
     });
   };
