@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { generateLedger } from '../../../bench/ledgers';
 import { fromTable, toTable } from './table';
