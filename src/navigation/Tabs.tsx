@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
 import { AccountsScreen } from '@/features/accounts/screens/AccountsScreen';
 import { PaceScreen } from '@/features/pace/screens/PaceScreen';
 import { RateLabScreen } from '@/features/rate-lab/screens/RateLabScreen';
 import { Rollover } from '@/features/year-plan/components/Rollover';
+import { DeferredLedger } from '@/providers/LedgerProvider';
 
 import { HomeRoute } from './HomeRoute';
 import type { TabRoutes } from './routes';
@@ -19,8 +21,7 @@ export function Tabs(): ReactNode {
     <>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
-        // A tab that fails leaves the others, and so the backup, within reach.
-        screenLayout={({ children }) => <CrashBoundary retryLabel="Try again">{children}</CrashBoundary>}
+        screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
         tabBar={(props) => <TabBar {...props} />}
       >
         <Tab.Screen name="Home" component={HomeRoute} />
@@ -31,5 +32,15 @@ export function Tabs(): ReactNode {
       </Tab.Navigator>
       <Rollover />
     </>
+  );
+}
+
+function TabFrame({ children }: PropsWithChildren): ReactNode {
+  const isFocused = useIsFocused();
+  return (
+    // A tab that fails leaves the others, and so the backup, within reach.
+    <CrashBoundary retryLabel="Try again">
+      <DeferredLedger isHidden={!isFocused}>{children}</DeferredLedger>
+    </CrashBoundary>
   );
 }

@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useDeferredValue, useState } from 'react';
 
 import { createLedgerStore } from '@/db/ledgerStore';
 import type { LedgerStore, StoredLedger } from '@/db/types';
@@ -74,6 +74,13 @@ export function LedgerProvider({ children }: PropsWithChildren): ReactNode {
       <StoredContext value={stored}>{children}</StoredContext>
     </ActionsContext>
   );
+}
+
+/** While its children are out of sight, a change reaches them only after what is on show has been drawn. */
+export function DeferredLedger({ isHidden, children }: PropsWithChildren<{ isHidden: boolean }>): ReactNode {
+  const stored = useStoredLedger();
+  const deferred = useDeferredValue(stored);
+  return <StoredContext value={isHidden ? deferred : stored}>{children}</StoredContext>;
 }
 
 /** For screens that exist only after Setup. */
