@@ -23,13 +23,19 @@ export function Screen({ children, ...screen }: PropsWithChildren<ScreenProps>):
   return <Page {...useScreenFrame(screen)}>{children}</Page>;
 }
 
-type ListProps<Item> = Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'keyExtractor'>;
+type ListProps<Item> = Pick<
+  FlatListProps<Item>,
+  'data' | 'renderItem' | 'keyExtractor' | 'initialNumToRender'
+>;
+
+const ROWS_ON_A_PHONE = 8;
 
 /** A Screen for a list of any length. Its children stand above the list. */
 export function ListScreen<Item>({
   data,
   renderItem,
   keyExtractor,
+  initialNumToRender = ROWS_ON_A_PHONE,
   children,
   ...screen
 }: PropsWithChildren<ScreenProps & ListProps<Item>>): ReactNode {
@@ -41,6 +47,7 @@ export function ListScreen<Item>({
         data={data}
         renderItem={renderItem}
         keyExtractor={keyExtractor}
+        initialNumToRender={initialNumToRender}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[pageStyles.column, pageStyles.content]}

@@ -10,6 +10,8 @@ import { useLedger } from '@/providers/LedgerProvider';
 
 import { YearCard } from '../components/YearCard';
 
+const CARDS_ON_A_PHONE = 4;
+
 export function HistoryScreen(): ReactNode {
   const { isPro, dates } = useAccess();
   const years = recordedYears(useLedger()).filter((year) => isWithin(yearSpan(year).from, dates));
@@ -17,6 +19,7 @@ export function HistoryScreen(): ReactNode {
     <ListScreen
       title="History"
       data={years}
+      initialNumToRender={CARDS_ON_A_PHONE}
       keyExtractor={String}
       renderItem={({ item }) => <YearCard year={item} />}
     >
