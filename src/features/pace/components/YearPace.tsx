@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { yearSummary } from '@/components/ledger/yearSummary';
 import { FigureTiles } from '@/components/ui/FigureTiles';
+import { BelowFold } from '@/components/ui/layout/BelowFold';
 import { yearOf } from '@/domain/dates';
 import { yearProgress } from '@/domain/yearProgress';
 import { useAccess } from '@/providers/EntitlementProvider';
@@ -21,7 +22,9 @@ export function YearPace({ year }: { year: number }): ReactNode {
     <>
       <PaceCard progress={progress} />
       <FigureTiles ground="tile" figures={yearSummary(progress.allowance, progress.withdrawn, format)} />
-      <MonthlyTotals progress={progress} />
+      <BelowFold>
+        <MonthlyTotals progress={progress} />
+      </BelowFold>
     </>
   );
 }

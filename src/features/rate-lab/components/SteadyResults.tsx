@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BelowFold } from '@/components/ui/layout/BelowFold';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
@@ -38,17 +39,19 @@ export function SteadyResults({
           <Meter share={estimate.years / HORIZON_YEARS} />
         </RateCard>
       ))}
-      <Tile>
-        <Text variant="section" heading={2}>
-          Balance over the years
-        </Text>
-        <BalanceChart
-          base={base}
-          series={estimates}
-          years={Math.ceil(longest / AXIS_STEP) * AXIS_STEP}
-          summary={`Chart of the balance. ${spoken.join(' ')}`}
-        />
-      </Tile>
+      <BelowFold>
+        <Tile>
+          <Text variant="section" heading={2}>
+            Balance over the years
+          </Text>
+          <BalanceChart
+            base={base}
+            series={estimates}
+            years={Math.ceil(longest / AXIS_STEP) * AXIS_STEP}
+            summary={`Chart of the balance. ${spoken.join(' ')}`}
+          />
+        </Tile>
+      </BelowFold>
       <Text variant="caption" tone="secondary">
         {`${inflationSentence(inflation, format)} Real markets do not grow steadily.`}
       </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Group } from '@/components/ui/Group';
+import { BelowFold } from '@/components/ui/layout/BelowFold';
 import { Screen } from '@/components/ui/layout/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 
@@ -19,14 +20,16 @@ export function SettingsScreen({ plan, reminders, lock }: SettingsScreenProps): 
       {plan}
       <DisplaySection />
       <AllowanceSection />
-      <RecordsSection />
-      <SectionTitle title="On this phone" />
-      {reminders}
-      {lock}
-      <AboutSection />
-      <Group>
-        <DeleteDataRow />
-      </Group>
+      <BelowFold>
+        <RecordsSection />
+        <SectionTitle title="On this phone" />
+        {reminders}
+        {lock}
+        <AboutSection />
+        <Group>
+          <DeleteDataRow />
+        </Group>
+      </BelowFold>
     </Screen>
   );
 }
