@@ -58,7 +58,7 @@ test('Pace shows what is planned or postdated, and where the year will end', asy
   await expect(
     phone.text('the year will end at $13,800.00. That is $1,800.00 over the allowance.'),
   ).toBeVisible();
-  await expect(phone.text('Your total includes $300.00 logged for later dates.')).toBeVisible();
+  await expect(phone.text('counting $300.00 logged for later dates.').last()).toBeVisible();
   await expect(phone.button('May')).toHaveAccessibleName(/\$1,500.00 due but not logged/);
   await phone.expectFigures({ July: '$0.00, $1,500.00 planned' });
 });

@@ -13,7 +13,7 @@ export interface Access {
   canAddAccount: boolean;
   /** The dates whose withdrawals are on show. */
   dates: DateSpan;
-  /** Those that touch no hidden account. */
+  /** Those that touch no hidden account. The others are not offered, but still count as planned. */
   regulars: RegularWithdrawal[];
   /** The paid settings as they apply now. */
   reminderDay: number | null;

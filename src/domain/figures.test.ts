@@ -1,5 +1,5 @@
 import { balanceOf, changed, figuresOn, ledgerWith, withdrawal } from '../../test/ledgers';
-import { monthlyBudget } from './figures';
+import { leftAfter, monthlyBudget, postdatedTotal } from './figures';
 import { deleteWithdrawal } from './withdrawals/changes';
 
 const TODAY = '2027-03-01';
@@ -33,4 +33,13 @@ test.each([
   [-5_00, '2027-06-01', 0],
 ])('with %i left on %s the monthly budget is %i', (left, today, budget) => {
   expect(monthlyBudget(left, today)).toBe(budget);
+});
+
+test("an edit replaces only this year's entry, and only this year's later dates are postdated", () => {
+  const dates = [TODAY, '2027-03-02', '2028-01-01'];
+  const ledger = changed(fresh, TODAY, ...dates.map((date) => withdrawal({ amount: 1_000_00, date })));
+  const edited = (saved) => leftAfter(ledger, ledger.yearPlans[0], { ...saved, amount: 300_00 }, saved);
+  expect(edited(ledger.withdrawals[2027][0])).toBe(18_700_00);
+  expect(edited(ledger.withdrawals[2028][0])).toBe(17_700_00);
+  expect([postdatedTotal(ledger, TODAY), postdatedTotal(ledger, '2027-12-31')]).toEqual([1_000_00, 0]);
 });

@@ -48,3 +48,13 @@ test('a due regular withdrawal comes first, since it changes the figures', () =>
   const ledger = changed(fresh, start, required, withdrawal(first), startRegular('monthly', first, 'month'));
   expect(subjectOn(ledger, '2027-12-10')).toBe('regulars');
 });
+
+test('a due regular withdrawal comes before the review of a silent rollover', () => {
+  const repeating = changed(
+    fresh,
+    start,
+    startRegular('monthly', withdrawalDraft({ amount: 100_00, date: start }), 'month'),
+  );
+  const ledger = { ...repeating, yearPlans: [{ ...fresh.yearPlans[0], unreviewedBalancesOn: start }] };
+  expect([subjectOn(ledger, '2027-02-09'), subjectOn(ledger, '2027-02-10')]).toEqual(['newYear', 'regulars']);
+});

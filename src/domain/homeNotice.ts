@@ -16,12 +16,12 @@ const PRESSING_DAYS = 60;
 
 /** The one thing that Home mentions. What changes the figures comes first. */
 export function homeNotice(ledger: Ledger, access: Access, today: CalendarDate): HomeNotice | undefined {
+  const due = occurrencesUntil(access.regulars, today);
+  if (due.length > 0) return { about: 'regulars', due };
+
   const plan = currentYearPlan(ledger, today);
   const balancesOn = plan.unreviewedBalancesOn;
   if (balancesOn) return { about: 'newYear', balancesOn };
-
-  const due = occurrencesUntil(access.regulars, today);
-  if (due.length > 0) return { about: 'regulars', due };
 
   // A minimum stays for months, so it lets a backup suggestion pass, unless it is near or more than is left.
   const [minimum] = minimumNotices(ledger, access, today);

@@ -1,16 +1,33 @@
-import type { Pace } from '@/domain/pace';
+import type { CalendarDate, Money } from '@/domain/model';
+import { paceOn } from '@/domain/pace';
 import type { Format } from '@/providers/FormatProvider';
+
+interface Standing {
+  allowance: Money;
+  withdrawn: Money;
+  /** The part of what is withdrawn that is dated after today. */
+  postdated: Money;
+}
 
 /** Today's pace in words. */
 export function paceSentence(
-  { status, excess, backOnPaceOn }: Pace,
-  isOver: boolean,
+  { allowance, withdrawn, postdated }: Standing,
+  today: CalendarDate,
   format: Format,
 ): string {
-  if (excess === 0) return 'You are exactly on an even pace today.';
-  const gap = `You have taken ${format.money(Math.abs(excess))} ${excess > 0 ? 'more' : 'less'} than an even pace by today.`;
-  if (status !== 'Behind') return gap;
-  if (!backOnPaceOn) return `${gap} Even if you take nothing more, the year ends over the allowance.`;
-  const caveat = isOver ? ', though still over the allowance' : '';
-  return `${gap} If you take nothing more, you are back on pace on ${format.dayAndMonth(backOnPaceOn)}${caveat}.`;
+  const { excess, backOnPaceOn } = paceOn(today, allowance, withdrawn);
+  const isOver = withdrawn > allowance;
+  const gap =
+    excess === 0 ? 'exactly that' : `${format.money(Math.abs(excess))} ${excess > 0 ? 'more' : 'less'}`;
+  return [
+    `An even pace is ${format.money(withdrawn - excess)} by now.`,
+    postdated > 0
+      ? `Your total is ${gap}, counting ${format.money(postdated)} logged for later dates.`
+      : `You took ${gap}.`,
+    backOnPaceOn &&
+      `If you take nothing more, you are back on pace on ${format.dayAndMonth(backOnPaceOn)}${isOver ? ', though still over the allowance' : ''}.`,
+    !backOnPaceOn && isOver && 'Even if you take nothing more, the year ends over the allowance.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -2,7 +2,6 @@ import { paceSentence } from '@/components/ledger/paceSentence';
 import { openingLabel } from '@/domain/dateFormat';
 import { isWithin, yearOf } from '@/domain/dates';
 import type { CalendarDate, Money, Withdrawal } from '@/domain/model';
-import { paceOn } from '@/domain/pace';
 import { openingSpan } from '@/domain/withdrawals/openingTotals';
 import type { MonthProgress, YearProgress } from '@/domain/yearProgress';
 import type { Format } from '@/providers/FormatProvider';
@@ -20,10 +19,7 @@ export function standingSentence(
   if (year > yearOf(today)) return `${year} has not begun. Its allowance is set when it does.`;
   if (allowance === null) return `No allowance was set for ${year}, so there is no pace to compare with.`;
   if (year < yearOf(today)) return `The year ended ${againstAllowance(withdrawn, allowance, format)}.`;
-  const pace = paceSentence(paceOn(today, allowance, withdrawn), withdrawn > allowance, format);
-  return postdated > 0
-    ? `${pace} Your total includes ${format.money(postdated)} logged for later dates.`
-    : pace;
+  return paceSentence({ allowance, withdrawn, postdated }, today, format);
 }
 
 /** Where the regular withdrawals will leave the year. */

@@ -10,9 +10,10 @@ import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { dayOfYear, daysInYear, yearOf } from '@/domain/dates';
-import type { YearFigures } from '@/domain/figures';
+import { postdatedTotal, type YearFigures } from '@/domain/figures';
 import { paceOn } from '@/domain/pace';
 import { useFormat } from '@/providers/FormatProvider';
+import { useLedger } from '@/providers/LedgerProvider';
 import { useTheme } from '@/providers/ThemeProvider';
 import { useToday } from '@/providers/TodayProvider';
 import { CORNER, SPACE } from '@/theme/tokens';
@@ -24,6 +25,7 @@ export function HeadlineCard({ allowance, withdrawn, left }: YearFigures): React
   const { palette, isCramped } = useTheme();
   const format = useFormat();
   const today = useToday();
+  const postdated = postdatedTotal(useLedger(), today);
   const pace = paceOn(today, allowance, withdrawn);
   const isOver = left < 0;
   const headline = isOver ? `Over by ${format.money(-left)}` : format.money(left);
@@ -50,7 +52,7 @@ export function HeadlineCard({ allowance, withdrawn, left }: YearFigures): React
       />
       {isCramped && <PaceBadge status={pace.status} />}
       <Text variant="caption" tone="secondary">
-        {paceSentence(pace, isOver, format)}
+        {paceSentence({ allowance, withdrawn, postdated }, today, format)}
       </Text>
       <FigureTiles
         ground={inset}

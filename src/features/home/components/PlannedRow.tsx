@@ -6,8 +6,8 @@ import { Row } from '@/components/ui/Row';
 import { yearOf, yearSpan } from '@/domain/dates';
 import type { Money } from '@/domain/model';
 import { plannedIn } from '@/domain/regulars/schedule';
-import { useAccess } from '@/providers/EntitlementProvider';
 import { useFormat } from '@/providers/FormatProvider';
+import { useLedger } from '@/providers/LedgerProvider';
 import { useToday } from '@/providers/TodayProvider';
 
 /** How much of what is left the regular withdrawals will take. */
@@ -15,7 +15,7 @@ export function PlannedRow({ left }: { left: Money }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
-  const planned = plannedIn(useAccess().regulars, yearSpan(yearOf(today)));
+  const planned = plannedIn(useLedger().regulars, yearSpan(yearOf(today)));
   if (planned === 0) return null;
   const free = left - planned;
 

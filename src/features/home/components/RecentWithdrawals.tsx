@@ -6,7 +6,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { TextButton } from '@/components/ui/TextButton';
+import { yearOf } from '@/domain/dates';
 import { latestWithdrawals } from '@/domain/withdrawals/recent';
+import { yearsWithWithdrawals } from '@/domain/withdrawals/totals';
 import { useAccess } from '@/providers/EntitlementProvider';
 import { useLedger } from '@/providers/LedgerProvider';
 
@@ -14,7 +16,10 @@ const SHOWN = 5;
 
 export function RecentWithdrawals(): ReactNode {
   const navigation = useNavigation();
-  const entries = latestWithdrawals(useLedger(), useAccess().dates, SHOWN);
+  const ledger = useLedger();
+  const { dates } = useAccess();
+  const entries = latestWithdrawals(ledger, dates, SHOWN);
+  const hasEarlierYears = yearsWithWithdrawals(ledger).some((year) => year < yearOf(dates.from));
   return (
     <>
       <SectionTitle title="Recent withdrawals">
@@ -27,8 +32,12 @@ export function RecentWithdrawals(): ReactNode {
       {entries.length === 0 ? (
         <EmptyState
           icon="inbox"
-          title="Nothing logged yet"
-          text="Each time you take money out, log it with the button above."
+          title={hasEarlierYears ? 'Nothing logged yet this year' : 'Nothing logged yet'}
+          text={
+            hasEarlierYears
+              ? 'Your earlier years are kept. Pro shows them.'
+              : 'Each time you take money out, log it with the button above.'
+          }
         />
       ) : (
         <Group>

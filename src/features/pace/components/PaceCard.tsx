@@ -43,6 +43,11 @@ export function PaceCard({ progress }: { progress: YearProgress }): ReactNode {
         </Plot>
         <RunningTotalLegend progress={progress} />
       </Picture>
+      {Boolean(allowance) && (
+        <Text variant="caption" tone="secondary">
+          An even pace spreads the allowance equally over every day of the year.
+        </Text>
+      )}
       {forecast !== null && (
         <Notice
           ground={withdrawn + planned > (allowance ?? 0) ? 'caution' : 'brand'}

@@ -5,7 +5,6 @@ import { FigureTiles } from '@/components/ui/FigureTiles';
 import { BelowFold } from '@/components/ui/layout/BelowFold';
 import { yearOf } from '@/domain/dates';
 import { yearProgress } from '@/domain/yearProgress';
-import { useAccess } from '@/providers/EntitlementProvider';
 import { useFormat } from '@/providers/FormatProvider';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useToday } from '@/providers/TodayProvider';
@@ -16,8 +15,8 @@ import { PaceCard } from './PaceCard';
 export function YearPace({ year }: { year: number }): ReactNode {
   const format = useFormat();
   const today = useToday();
-  const { regulars } = useAccess();
-  const progress = yearProgress(useLedger(), year === yearOf(today) ? regulars : [], year, today);
+  const ledger = useLedger();
+  const progress = yearProgress(ledger, year === yearOf(today) ? ledger.regulars : [], year, today);
   return (
     <>
       <PaceCard progress={progress} />
