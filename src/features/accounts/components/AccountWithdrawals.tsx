@@ -41,7 +41,7 @@ export function AccountWithdrawals({ accountId, year, entries }: AccountWithdraw
       </SectionTitle>
       <Group>
         {latest.map((entry) => (
-          <WithdrawalRow key={entry.id} entry={entry} />
+          <WithdrawalRow key={entry.id} entry={entry} accountId={accountId} />
         ))}
       </Group>
     </>

@@ -38,7 +38,7 @@ export function ListedWithdrawal({ entry, index, entries, account }: ListedWithd
         </View>
       )}
       <GroupSlice isFirst={isFirst} isLast={!isInMonth(entries[index + 1])}>
-        <WithdrawalRow entry={entry} />
+        <WithdrawalRow entry={entry} accountId={account?.id} />
       </GroupSlice>
     </>
   );
