@@ -29,6 +29,8 @@ export async function tour({ phone, open, inspect, ledger, money }) {
   await phone.tap('Save');
   await inspect('spend-dialog');
   await phone.tap('No, still savings');
+  await inspect('opening-total-dialog');
+  await phone.tap('No, it is extra');
   await inspect('balance-dialog');
   await phone.tap('Take it out now');
   await inspect('undo');
@@ -44,6 +46,22 @@ export async function tour({ phone, open, inspect, ledger, money }) {
   const first = withdrawalDraft({ accountId: 'ira', amount: money.amount, date: '2027-08-01' });
   await open({ ledger: changed(ledger, TODAY, withdrawal(first), startRegular('monthly', first, 'month')) });
   await inspect('home-over-and-due');
+  await phone
+    .button(NAMES.ira)
+    .filter({ hasText: /Aug 1$|Aug 1\D|\D1 Aug/ })
+    .click();
+  await phone.tap('Delete');
+  await inspect('delete-regular-dialog');
+  await phone.tap('Cancel');
+  await phone.pickDate('Date', '2027-09-01');
+  await phone.tap('Save');
+  await inspect('is-regular-dialog');
+  await phone.tap('Cancel');
+  await phone.type('Amount', '1000');
+  await phone.tap('Save');
+  await inspect('later-ones-dialog');
+  await phone.tap('Only this one');
+  await phone.tap('Dismiss message');
   await phone.comeBackOn('2027-10-15');
   await phone.tap('Review');
   await inspect('due');

@@ -23,7 +23,7 @@ declare global {
       Withdrawals: { year?: number; month?: number; accountId?: string };
       DueWithdrawals: undefined;
       Regulars: undefined;
-      EditRegular: { regular: RegularWithdrawal };
+      EditRegular: { regular: RegularWithdrawal; isNew?: boolean };
       OneAccount: { id: string };
       AccountEditor: { id?: string };
       /** Every account on show, or just this one. */

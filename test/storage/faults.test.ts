@@ -20,7 +20,7 @@ const LEDGERS = fc
   .map((ledger) =>
     changed(
       ledger,
-      TODAY,
+      entry.date,
       addAccount(accountDraft({ name: 'Pension' })),
       withdrawal(entry),
       startRegular('regular', entry, 'month'),

@@ -1,20 +1,39 @@
+import { findAccount } from '../accounts';
 import { inOrder, type LedgerChange, Refusal, withRecord } from '../change';
+import { isCalendarDate, plusMonths } from '../dates';
 import type { CalendarDate, Frequency, Ledger, PaymentDetails, RegularWithdrawal } from '../model';
 import type { BalanceAnswer } from '../withdrawals/balanceEffects';
 import { paymentOf, requireValidPayment, saveWithdrawal, type WithdrawalDraft } from '../withdrawals/changes';
-import { nextDueDate, type Occurrence } from './schedule';
+import { belongsTo, datesAlreadyLogged } from './matching';
+import { nextDueDate, type Occurrence, repeatDate } from './schedule';
 
-/** Repeats a withdrawal that has been logged, so its own date is already settled. It starts only once. */
+const ALREADY_SETTLED =
+  'That date is already logged, skipped or part of what you had already taken. Choose a later next date.';
+
+/** Repeats a logged withdrawal, from after the last date that the records already hold. It starts only once. */
 export function startRegular(id: string, first: WithdrawalDraft, frequency: Frequency): LedgerChange {
-  return (ledger) => {
+  return (ledger, { today }) => {
     if (ledger.regulars.some((regular) => regular.id === id)) return ledger;
-    return withRegular(ledger, {
-      id,
-      ...paymentOf(first),
-      frequency,
-      startDate: first.date,
-      settledCount: 1,
-    });
+    const fromFirst = { id, ...paymentOf(first), frequency, startDate: first.date, settledCount: 1 };
+    const regular = { ...fromFirst, settledCount: 1 + datesAlreadyLogged(ledger, fromFirst, today) };
+    requireRecent(nextDueDate(regular), today);
+    return withRegular(ledger, regular);
+  };
+}
+
+/** Plans a regular withdrawal from its next date, and logs nothing. */
+export function scheduleRegular(
+  id: string,
+  payment: PaymentDetails,
+  frequency: Frequency,
+  nextDate: CalendarDate,
+): LedgerChange {
+  return (ledger, { today }) => {
+    if (!isCalendarDate(nextDate)) throw new Refusal('Choose a next date no later than 2199.');
+    requireRecent(nextDate, today);
+    const regular = { id, ...paymentOf(payment), frequency, startDate: nextDate, settledCount: 0 };
+    if (datesAlreadyLogged(ledger, regular, today) > 0) throw new Refusal(ALREADY_SETTLED);
+    return withRegular(ledger, regular);
   };
 }
 
@@ -24,11 +43,23 @@ export function editRegular(
   frequency: Frequency,
   nextDate: CalendarDate,
 ): LedgerChange {
+  return (ledger, moment) => {
+    const regular = requireRegular(ledger, id);
+    if (frequency === regular.frequency && nextDate === nextDueDate(regular))
+      return withRegular(ledger, { ...regular, ...paymentOf(payment) });
+
+    const { startDate, settledCount } = regular;
+    if (settledCount > 0 && nextDate <= repeatDate(startDate, regular.frequency, settledCount - 1))
+      throw new Refusal(ALREADY_SETTLED);
+    return scheduleRegular(id, payment, frequency, nextDate)(ledger, moment);
+  };
+}
+
+/** Gives the dates still to come an edited entry's payment. Its note was about that day alone. */
+export function changeLaterOnes(id: string, payment: PaymentDetails): LedgerChange {
   return (ledger) => {
     const regular = requireRegular(ledger, id);
-    const keepsSchedule = frequency === regular.frequency && nextDate === nextDueDate(regular);
-    const schedule = keepsSchedule ? {} : { frequency, startDate: nextDate, settledCount: 0 };
-    return withRegular(ledger, { ...regular, ...paymentOf(payment), ...schedule });
+    return withRegular(ledger, { ...regular, ...paymentOf(payment), note: regular.note });
   };
 }
 
@@ -41,12 +72,19 @@ export function skipOccurrence({ regular: { id }, date }: Occurrence): LedgerCha
   return (ledger) => {
     const regular = requireRegular(ledger, id);
     if (nextDueDate(regular) !== date) throw new Refusal('That one has already been logged or skipped.');
-    return withRegular(ledger, { ...regular, settledCount: regular.settledCount + 1 });
+    const settled = { ...regular, settledCount: regular.settledCount + 1 };
+    return { ...ledger, regulars: withRecord(ledger.regulars, settled) };
   };
 }
 
 export function draftOf({ regular, date }: Occurrence, id: string): WithdrawalDraft {
   return { id, date, ...paymentOf(regular) };
+}
+
+/** A regular withdrawal that was typed as a bare amount keeps its tax and destination. */
+export function filledFrom(regular: RegularWithdrawal, draft: WithdrawalDraft): WithdrawalDraft {
+  if (draft.taxWithheld > 0 || draft.movedToAccountId !== null) return draft;
+  return { ...draft, taxWithheld: regular.taxWithheld, movedToAccountId: regular.movedToAccountId };
 }
 
 export function logOccurrence(
@@ -63,7 +101,24 @@ function requireRegular(ledger: Ledger, id: string): RegularWithdrawal {
   return regular;
 }
 
+function requireRecent(nextDate: CalendarDate, today: CalendarDate): void {
+  if (nextDate < plusMonths(today, -12))
+    throw new Refusal('A regular withdrawal can go back a year at most. Choose a later date.');
+}
+
 function withRegular(ledger: Ledger, regular: RegularWithdrawal): Ledger {
   requireValidPayment(ledger, regular);
+  for (const id of [regular.accountId, regular.movedToAccountId]) {
+    const account = findAccount(ledger, id);
+    if (account?.archived)
+      throw new Refusal(`${account.name} is archived. Restore it before you repeat this.`);
+  }
+  const next = { ...regular, date: nextDueDate(regular) };
+  const isTwin = (other: RegularWithdrawal): boolean =>
+    other.id !== regular.id && other.frequency === regular.frequency && belongsTo(other, next);
+  if (ledger.regulars.some(isTwin))
+    throw new Refusal(
+      'This already repeats. To take more each time, change its amount in Regular withdrawals.',
+    );
   return { ...ledger, regulars: withRecord(ledger.regulars, regular) };
 }

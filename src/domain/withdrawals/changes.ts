@@ -31,6 +31,10 @@ export function paymentOf({
   return { accountId, amount, taxWithheld, movedToAccountId, note };
 }
 
+export function blankPayment(accountId: string): PaymentDetails {
+  return { accountId, amount: 0, taxWithheld: 0, movedToAccountId: null, note: null };
+}
+
 export function requireValidPayment(ledger: Ledger, payment: PaymentDetails): void {
   requireAccount(ledger, payment.accountId);
   if (payment.movedToAccountId !== null) requireAccount(ledger, payment.movedToAccountId);
@@ -82,6 +86,8 @@ export function deleteWithdrawal(id: string, answer: BalanceAnswer = 'change'): 
 function replaceEntry(id: string, draft: WithdrawalDraft | undefined, answer: BalanceAnswer): LedgerChange {
   return (ledger, { today, now }) => {
     const before = findWithdrawal(ledger, id);
+    if (before?.opening && draft && draft.date > today && draft.date > before.date)
+      throw new Refusal('This total is what you have already taken. Choose today or an earlier date.');
     const { after, effects } = outcomeOf(ledger, today, before, draft, answer);
     const settled = withBalances(before ? withoutEntry(ledger, before) : ledger, effects, now);
     if (!after) return settled;

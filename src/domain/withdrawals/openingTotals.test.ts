@@ -1,6 +1,13 @@
 import { balanceOf, changed, figuresOn, ledgerWith, withdrawal } from '../../../test/ledgers';
 import { deleteWithdrawal } from './changes';
-import { canHaveOpeningTotal, entriesInPeriod, openingSpan, splitOpeningTotal } from './openingTotals';
+import {
+  canHaveOpeningTotal,
+  entriesInPeriod,
+  openingSpan,
+  openingTotalAround,
+  splitOpeningTotal,
+  takeOutOfOpeningTotal,
+} from './openingTotals';
 
 const TODAY = '2027-08-16';
 const ledger = ledgerWith({ today: TODAY, accounts: [{ alreadyTaken: 12_000_00 }] });
@@ -45,4 +52,35 @@ test('one answer serves the periods on both sides', () => {
 test('a changed total is asked about again', () => {
   const edited = changed(split(5_000_00), TODAY, withdrawal({ ...total, amount: 4_000_00 }));
   expect(entriesInPeriod(edited, LATER).questions).toHaveLength(1);
+});
+
+const part = (date, amount = 1_500_00, accountId = 'savings') => ({ accountId, amount, date });
+
+test('it may hold an entry of its own account and days that is no larger', () => {
+  expect(openingTotalAround(ledger, part('2027-08-15'))).toBe(total);
+  const outside = [
+    part(TODAY),
+    part('2026-08-01'),
+    part('2027-08-01', 12_000_01),
+    part('2027-08-01', 1, 'roth'),
+  ];
+  expect(outside.filter((each) => openingTotalAround(ledger, each))).toEqual([]);
+});
+
+test('a part that gets its own entry comes out of the total and of its split', () => {
+  const without = (each) =>
+    changed(split(3_000_00), TODAY, takeOutOfOpeningTotal(each)).withdrawals[2027]?.[0];
+  expect(without(part('2027-08-01'))).toMatchObject({
+    amount: 10_500_00,
+    opening: { takenSince: { '2027-07-01': 1_500_00 } },
+  });
+  expect(without(part('2027-06-30')).opening.takenSince).toEqual({ '2027-07-01': 3_000_00 });
+  expect(without(part('2027-08-01', 4_000_00)).opening.takenSince).toEqual({});
+  expect(without(part('2027-08-01', 12_000_00))).toBeUndefined();
+});
+
+test('it cannot be dated after today', () => {
+  const redated = (date) => changed(ledger, TODAY, withdrawal({ ...total, date }));
+  expect(redated(TODAY).withdrawals[2027]).toMatchObject([{ date: TODAY }]);
+  expect(() => redated('2027-08-17')).toThrow('today or an earlier date');
 });

@@ -10,12 +10,16 @@ export interface OpeningQuestion {
   since: CalendarDate;
 }
 
+type Part = Pick<Withdrawal, 'accountId' | 'amount' | 'date'>;
+
 interface PeriodEntries {
   /** Oldest first. An opening total that the period splits has only the part that falls inside. */
   entries: Withdrawal[];
   /** Opening totals that are left out of `entries` until the user has answered. */
   questions: OpeningQuestion[];
 }
+
+const TOTAL_GONE = 'That total is no longer in your records.';
 
 /** On 1 January nothing can have been taken before today. */
 export function canHaveOpeningTotal(today: CalendarDate): boolean {
@@ -42,6 +46,38 @@ export function addOpeningTotal(accountId: string, amount: Money): LedgerChange 
       credited: false,
       opening: { takenSince: {} },
       createdAt: now,
+      updatedAt: now,
+    });
+  };
+}
+
+/** The opening total that may already hold this: its account's, covering its date, and no smaller. */
+export function openingTotalAround(
+  ledger: Ledger,
+  { accountId, amount, date }: Part,
+): Withdrawal | undefined {
+  return ledger.withdrawals[yearOf(date)]?.find(
+    (entry) => entry.opening && entry.accountId === accountId && entry.date >= date && entry.amount >= amount,
+  );
+}
+
+/** Reduces an opening total by a part that now has its own entry. A total with nothing left goes. */
+export function takeOutOfOpeningTotal(part: Part): LedgerChange {
+  return (ledger, { now }) => {
+    const entry = openingTotalAround(ledger, part);
+    if (!entry?.opening) throw new Refusal(TOTAL_GONE);
+    const others = withoutEntry(ledger, entry);
+    const amount = entry.amount - part.amount;
+    if (amount === 0) return others;
+
+    // An earlier answer that leaves no room for this part is asked again.
+    const answers = Object.entries(entry.opening.takenSince)
+      .map(([day, taken]) => [day, day <= part.date ? taken - part.amount : taken] as const)
+      .filter(([, taken]) => taken >= 0 && taken <= amount);
+    return withEntry(others, {
+      ...entry,
+      amount,
+      opening: { takenSince: Object.fromEntries(answers) },
       updatedAt: now,
     });
   };
@@ -74,7 +110,7 @@ export function entriesInPeriod(ledger: Ledger, period: DateSpan, accountIds?: S
 export function splitOpeningTotal(id: string, since: CalendarDate, amount: Money): LedgerChange {
   return (ledger, { now }) => {
     const entry = findWithdrawal(ledger, id);
-    if (!entry?.opening) throw new Refusal('That total is no longer in your records.');
+    if (!entry?.opening) throw new Refusal(TOTAL_GONE);
     if (amount < 0 || amount > entry.amount) throw new Refusal('A part cannot be more than the whole total.');
 
     // Less was taken since a later day; an earlier answer that says otherwise is asked again.

@@ -11,6 +11,8 @@ export interface FormFieldProps<Values extends FieldValues, Parsed> extends Omit
   name: FieldPathByValue<Values, string>;
   /** Shows errors at each keystroke, for a form whose results follow the typing. */
   eager?: boolean;
+  /** Another field whose error depends on this one. */
+  alsoChecks?: FieldPathByValue<Values, string>;
   onTyped?: (text: string) => void;
 }
 
@@ -19,6 +21,7 @@ export function FormField<Values extends FieldValues, Parsed>({
   control,
   name,
   eager,
+  alsoChecks,
   onTyped,
   ...field
 }: FormFieldProps<Values, Parsed>): ReactNode {
@@ -26,7 +29,7 @@ export function FormField<Values extends FieldValues, Parsed>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error, isTouched },
     formState: { isSubmitted },
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: alsoChecks } });
   const showsError = eager || isSubmitted || (isTouched && value !== '');
   return (
     <TextField

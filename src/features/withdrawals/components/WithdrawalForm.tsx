@@ -5,28 +5,28 @@ import { Button } from '@/components/ui/Button';
 import { useLeaveGuard } from '@/components/ui/form/useLeaveGuard';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Notice } from '@/components/ui/Notice';
-import { yearOf, yearSpan } from '@/domain/dates';
-import { useLedger } from '@/providers/LedgerProvider';
+import { isWithin, yearOf, yearSpan } from '@/domain/dates';
+import { useToday } from '@/providers/TodayProvider';
 
 import { useAccountOptions } from '../hooks/useAccountOptions';
+import type { FormSubject } from '../hooks/useFormSubject';
 import { usePaymentForm } from '../hooks/usePaymentForm';
-import { type FormSubject, useWithdrawalActions } from '../hooks/useWithdrawalActions';
+import { useWithdrawalActions } from '../hooks/useWithdrawalActions';
 import { MoreDetails } from './MoreDetails';
 import { PaymentFields } from './PaymentFields';
 import { WithdrawalAmountField } from './WithdrawalAmountField';
 
 export function WithdrawalForm({ subject }: { subject: FormSubject }): ReactNode {
-  const { start, saved, occurrence } = subject;
-  const { regulars } = useLedger();
+  const { start, saved, repeatsAs, occurrence } = subject;
+  const today = useToday();
   const accounts = useAccountOptions(saved);
   const { submit, remove, isSaving } = useWithdrawalActions(subject);
   const { control, handleSubmit } = usePaymentForm({ ...start, repeat: null });
   const leaveAfter = useLeaveGuard(useFormState({ control }).isDirty);
 
   const isOpeningTotal = Boolean(saved?.opening);
-  const alreadyRepeats =
-    occurrence ||
-    regulars.some(({ accountId, amount }) => accountId === start.accountId && amount === start.amount);
+  const year = yearSpan(yearOf(start.date));
+  const yearSoFar = isWithin(today, { ...year, from: start.date }) ? { ...year, to: today } : year;
   const save = handleSubmit((answers) => leaveAfter(() => submit(answers)));
 
   return (
@@ -43,8 +43,8 @@ export function WithdrawalForm({ subject }: { subject: FormSubject }): ReactNode
         control={control}
         accounts={accounts}
         dateLabel="Date"
-        dateRange={isOpeningTotal ? yearSpan(yearOf(start.date)) : undefined}
-        repeat={isOpeningTotal || alreadyRepeats ? 'never' : 'optional'}
+        dateRange={isOpeningTotal ? yearSoFar : undefined}
+        repeat={isOpeningTotal || occurrence || repeatsAs ? 'never' : 'optional'}
       />
       {!isOpeningTotal && <MoreDetails control={control} accounts={accounts} />}
       {saved && <Button label="Delete" kind="danger" icon="trash-2" onPress={() => leaveAfter(remove)} />}

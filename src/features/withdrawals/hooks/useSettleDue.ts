@@ -10,6 +10,7 @@ import { useLedger } from '@/providers/LedgerProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { useToday } from '@/providers/TodayProvider';
 
+import { useRegularQuestions } from './useRegularQuestions';
 import { useWithdrawalQuestions } from './useWithdrawalQuestions';
 
 interface Settler {
@@ -21,18 +22,21 @@ interface Settler {
 export function useSettleDue(): Settler {
   const { save, isSaving } = useSave();
   const { askIfHidden, askAboutBalances } = useWithdrawalQuestions();
+  const { askIfLogged } = useRegularQuestions();
   const { newId } = useServices();
   const ledger = useLedger();
   const format = useFormat();
   const today = useToday();
 
   const settle: Settler['settle'] = async (due, isSkipped) => {
+    const toLog = await askIfLogged(due.filter((occurrence) => !isSkipped(occurrence)));
+    if (!toLog) return false;
     const steps = due.map((occurrence) => ({
       occurrence,
-      draft: isSkipped(occurrence) ? undefined : draftOf(occurrence, newId()),
+      draft: toLog.includes(occurrence) ? draftOf(occurrence, newId()) : undefined,
     }));
     const drafts = steps.flatMap(({ draft }) => draft ?? []);
-    if (drafts[0] && !(await askIfHidden(drafts[0].date))) return false;
+    if (!(await askIfHidden(drafts.map(({ date }) => date)))) return false;
     const answer = await askAboutBalances(balancesInDoubtForBatch(ledger, today, drafts), 'new');
     if (!answer) return false;
 

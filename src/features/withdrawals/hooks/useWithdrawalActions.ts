@@ -1,30 +1,26 @@
 import { useSave } from '@/components/ledger/useSave';
 import { useAsk } from '@/components/ui/overlay/QuestionHost';
-import { requireAccount } from '@/domain/accounts';
 import { inOrder } from '@/domain/change';
-import type { PaymentDetails, Withdrawal } from '@/domain/model';
-import { logOccurrence, startRegular } from '@/domain/regulars/changes';
-import type { Occurrence } from '@/domain/regulars/schedule';
+import type { PaymentDetails } from '@/domain/model';
 import {
-  balancesInDoubt,
-  deleteWithdrawal,
-  saveWithdrawal,
-  type WithdrawalDraft,
-} from '@/domain/withdrawals/changes';
+  changeLaterOnes,
+  filledFrom,
+  skipOccurrence,
+  startRegular,
+  stopRegular,
+} from '@/domain/regulars/changes';
+import { balancesInDoubt, deleteWithdrawal, saveWithdrawal } from '@/domain/withdrawals/changes';
+import { takeOutOfOpeningTotal } from '@/domain/withdrawals/openingTotals';
 import { useFormat } from '@/providers/FormatProvider';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { useToday } from '@/providers/TodayProvider';
 
+import { paymentInWords } from '../wording';
+import type { FormSubject } from './useFormSubject';
 import type { PaymentAnswers } from './usePaymentForm';
+import { useRegularQuestions } from './useRegularQuestions';
 import { useWithdrawalQuestions } from './useWithdrawalQuestions';
-
-/** What the form was opened on: a new entry, a saved one, or a regular one that is due. */
-export interface FormSubject {
-  start: WithdrawalDraft;
-  saved?: Withdrawal;
-  occurrence?: Occurrence;
-}
 
 /** Each resolves true once it is done and the form may close. */
 interface WithdrawalActions {
@@ -33,48 +29,63 @@ interface WithdrawalActions {
   isSaving: boolean;
 }
 
-export function useWithdrawalActions({ start, saved, occurrence }: FormSubject): WithdrawalActions {
+export function useWithdrawalActions(subject: FormSubject): WithdrawalActions {
+  const { start, saved, repeatsAs } = subject;
   const { save, isSaving } = useSave();
-  const { askIfSpending, askIfHidden, askAboutBalances } = useWithdrawalQuestions();
+  const { askIfSpending, askIfHidden, askIfInOpeningTotal, askAboutBalances } = useWithdrawalQuestions();
+  const { askIfRegular, askAboutLaterOnes } = useRegularQuestions();
   const { newId } = useServices();
   const ask = useAsk();
   const ledger = useLedger();
   const format = useFormat();
   const today = useToday();
-  const describe = ({ amount, accountId, movedToAccountId }: PaymentDetails): string => {
-    const from = `from ${requireAccount(ledger, accountId).name}`;
-    const route = movedToAccountId
-      ? `moved ${from} to ${requireAccount(ledger, movedToAccountId).name}`
-      : from;
-    return `${format.money(amount)} ${route}`;
-  };
+  const describe = (payment: PaymentDetails): string => paymentInWords(payment, ledger, format);
 
   const submit = async ({ repeat, ...answers }: PaymentAnswers): Promise<boolean> => {
-    const draft = await askIfSpending({ ...answers, id: start.id }, start);
-    if (!draft || !(await askIfHidden(draft.date))) return false;
-    const answer = await askAboutBalances(
-      balancesInDoubt(ledger, today, draft.id, draft),
-      saved ? 'change' : 'new',
-    );
+    const typed = await askIfSpending({ ...answers, id: start.id }, start);
+    if (!typed || !(await askIfHidden([typed.date], 'Change the date'))) return false;
+    const due = await askIfRegular(typed, subject);
+    if (due === undefined) return false;
+    const draft = due && !subject.occurrence ? filledFrom(due.regular, typed) : typed;
+    const changesLaterOnes = !due && (await askAboutLaterOnes(draft, subject));
+    if (changesLaterOnes === undefined) return false;
+    const isInTotal = await askIfInOpeningTotal(draft, saved);
+    if (isInTotal === undefined) return false;
+    const answer = isInTotal
+      ? 'leave'
+      : await askAboutBalances(balancesInDoubt(ledger, today, draft.id, draft), saved ? 'change' : 'new');
     if (!answer) return false;
 
-    const logged = occurrence ? logOccurrence(occurrence, draft, answer) : saveWithdrawal(draft, answer);
-    const change = repeat ? inOrder(logged, startRegular(newId(), draft, repeat)) : logged;
-    return save(change, {
+    const changes = [saveWithdrawal(draft, answer)];
+    if (isInTotal) changes.push(takeOutOfOpeningTotal(draft));
+    if (due) changes.push(skipOccurrence(due));
+    if (changesLaterOnes && repeatsAs) changes.push(changeLaterOnes(repeatsAs.id, draft));
+    if (repeat && repeat !== due?.regular.frequency) {
+      // A new frequency for the same withdrawal takes the old one's place.
+      if (due) changes.push(stopRegular(due.regular.id));
+      changes.push(startRegular(newId(), draft, repeat));
+    }
+    return save(inOrder(...changes), {
       message: `${saved ? 'Changed to' : 'Logged'} ${describe(draft)}.`,
       undoable: true,
     });
   };
 
   const remove = async (): Promise<boolean> => {
-    const isSure = await ask({
+    const choice = await ask({
       title: 'Delete this withdrawal?',
       text: `${describe(start)} on ${format.fullDate(start.date)} will be taken out of your records.`,
-      answers: [{ value: true, label: 'Delete', kind: 'danger' }],
+      answers: repeatsAs
+        ? [
+            { value: 'delete', label: 'Delete', detail: 'It goes on repeating', kind: 'danger' },
+            { value: 'stop', label: 'Delete and stop repeating', kind: 'danger' },
+          ]
+        : [{ value: 'delete', label: 'Delete', kind: 'danger' }],
     });
-    const answer = isSure && (await askAboutBalances(balancesInDoubt(ledger, today, start.id), 'change'));
+    const answer = choice && (await askAboutBalances(balancesInDoubt(ledger, today, start.id), 'change'));
     if (!answer) return false;
-    return save(deleteWithdrawal(start.id, answer), {
+    const deletion = deleteWithdrawal(start.id, answer);
+    return save(choice === 'stop' && repeatsAs ? inOrder(deletion, stopRegular(repeatsAs.id)) : deletion, {
       message: `Deleted ${describe(start)}.`,
       undoable: true,
     });

@@ -1,9 +1,11 @@
 import { useAsk } from '@/components/ui/overlay/QuestionHost';
-import { findAccount } from '@/domain/accounts';
+import { findAccount, requireAccount } from '@/domain/accounts';
+import { spanInWords } from '@/domain/dateFormat';
 import { isWithin, yearOf } from '@/domain/dates';
-import type { CalendarDate, Money, PaymentDetails } from '@/domain/model';
+import type { CalendarDate, Money, PaymentDetails, Withdrawal } from '@/domain/model';
 import type { BalanceAnswer } from '@/domain/withdrawals/balanceEffects';
-import type { BalanceDoubt } from '@/domain/withdrawals/changes';
+import type { BalanceDoubt, WithdrawalDraft } from '@/domain/withdrawals/changes';
+import { openingSpan, openingTotalAround } from '@/domain/withdrawals/openingTotals';
 import { useAccess } from '@/providers/EntitlementProvider';
 import { useFormat } from '@/providers/FormatProvider';
 import { useLedger } from '@/providers/LedgerProvider';
@@ -14,13 +16,24 @@ interface WithdrawalQuestions {
     payment: Entry,
     earlier: PaymentDetails,
   ) => Promise<Entry | undefined>;
-  askIfHidden: (date: CalendarDate) => Promise<true | undefined>;
+  askIfHidden: (dates: CalendarDate[], cancelLabel?: string) => Promise<true | undefined>;
+  askIfInOpeningTotal: (draft: WithdrawalDraft, saved?: Withdrawal) => Promise<boolean | undefined>;
   askAboutBalances: (doubts: BalanceDoubt[], subject: 'new' | 'change') => Promise<BalanceAnswer | undefined>;
 }
 
 const BALANCE_WORDING = {
-  new: { title: 'Is it already out of the balance?', leave: 'Already taken out', change: 'Take it out now' },
-  change: { title: 'Change the balance too?', leave: 'Leave the balance', change: 'Change the balance' },
+  new: {
+    title: 'Is it already out of the balance?',
+    hint: 'If this money had left by then, it is already taken out.',
+    leave: 'Already taken out',
+    change: 'Take it out now',
+  },
+  change: {
+    title: 'Change the balance too?',
+    hint: 'If what you typed was right, leave it.',
+    leave: 'Leave the balance',
+    change: 'Change the balance',
+  },
 };
 
 export function useWithdrawalQuestions(): WithdrawalQuestions {
@@ -52,18 +65,45 @@ export function useWithdrawalQuestions(): WithdrawalQuestions {
       });
     },
 
-    async askIfHidden(date) {
-      if (isWithin(date, access.dates)) return true;
+    async askIfHidden(dates, cancelLabel) {
+      const hidden = dates.filter((date) => !isWithin(date, access.dates));
+      const [first] = hidden;
+      if (!first) return true;
+      const isOne = hidden.length === 1;
       return ask({
-        title: `This date is in ${yearOf(date)}`,
-        text: `The withdrawal will be kept but hidden, because the free version shows only this year. It counts in ${yearOf(date)}.`,
+        title: isOne
+          ? `${dates.length > 1 ? 'One' : 'This'} date is in ${yearOf(first)}`
+          : `${hidden.length} dates are before this year`,
+        text: isOne
+          ? `That withdrawal counts in ${yearOf(first)}. It will be kept but hidden: you cannot see or change it without Pro.`
+          : 'Each withdrawal counts in its own year. They will be kept but hidden: you cannot see or change them without Pro.',
         answers: [{ value: true, label: 'Save anyway' }],
+        cancelLabel,
+      });
+    },
+
+    async askIfInOpeningTotal(draft, saved) {
+      const total = openingTotalAround(ledger, draft);
+      if (!total || saved?.opening) return false;
+      const covered = openingSpan(total);
+      if (saved?.accountId === total.accountId && isWithin(saved.date, covered)) return false;
+      return ask({
+        title: 'Is it part of what you had already taken?',
+        text: `${requireAccount(ledger, total.accountId).name} has a total of ${format.money(total.amount)} taken from ${spanInWords(covered, format.dayAndMonth)}.`,
+        answers: [
+          {
+            value: true,
+            label: 'Yes, it is part of that',
+            detail: `That total goes to ${format.money(total.amount - draft.amount)}, so it counts once`,
+          },
+          { value: false, label: 'No, it is extra', detail: 'It counts on top of that total', kind: 'tonal' },
+        ],
       });
     },
 
     async askAboutBalances(doubts, subject) {
       if (doubts.length === 0) return 'change';
-      const { title, leave, change } = BALANCE_WORDING[subject];
+      const { title, hint, leave, change } = BALANCE_WORDING[subject];
       const typed = doubts.map(
         ({ account }) => `${account.name} on ${format.fullDate(account.balanceTypedOn)}`,
       );
@@ -76,7 +116,7 @@ export function useWithdrawalQuestions(): WithdrawalQuestions {
           .join(', ');
       return ask({
         title,
-        text: `You typed the balance of ${typed.join(' and of ')}. It may already allow for this.`,
+        text: `You typed the balance of ${typed.join(' and of ')}. ${hint}`,
         answers: [
           { value: 'leave', label: leave, detail: result((doubt) => doubt.ifLeft), kind: 'tonal' },
           { value: 'change', label: change, detail: result((doubt) => doubt.ifChanged), kind: 'tonal' },

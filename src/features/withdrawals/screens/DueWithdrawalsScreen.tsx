@@ -9,7 +9,7 @@ import { Group } from '@/components/ui/Group';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { requireAccount } from '@/domain/accounts';
+import { yearOf } from '@/domain/dates';
 import { countOf } from '@/domain/plural';
 import { nextDueDate, type Occurrence, occurrencesUntil } from '@/domain/regulars/schedule';
 import { useAccess } from '@/providers/EntitlementProvider';
@@ -18,6 +18,7 @@ import { useLedger } from '@/providers/LedgerProvider';
 import { useToday } from '@/providers/TodayProvider';
 
 import { useSettleDue } from '../hooks/useSettleDue';
+import { accountsOf } from '../wording';
 
 const keyOf = ({ regular, date }: Occurrence): string => `${regular.id} ${date}`;
 
@@ -26,14 +27,15 @@ export function DueWithdrawalsScreen(): ReactNode {
   const navigation = useNavigation();
   const ledger = useLedger();
   const format = useFormat();
-  const due = occurrencesUntil(useAccess().regulars, useToday());
+  const today = useToday();
+  const due = occurrencesUntil(useAccess().regulars, today);
   const { settle, isSaving } = useSettleDue();
-  const [skipped, setSkipped] = useState<Record<string, boolean>>({});
+  const [skipped, setSkipped] = useState<string[]>([]);
 
-  const isSkipped = (occurrence: Occurrence): boolean => skipped[keyOf(occurrence)] ?? false;
+  const isSkipped = (occurrence: Occurrence): boolean => skipped.includes(keyOf(occurrence));
   const toggle = (occurrence: Occurrence): void => {
     const key = keyOf(occurrence);
-    setSkipped({ ...skipped, [key]: !skipped[key] });
+    setSkipped(skipped.includes(key) ? skipped.filter((other) => other !== key) : [...skipped, key]);
   };
   const skippedCount = due.filter(isSkipped).length;
   const leaveAfter = useLeaveGuard(skippedCount > 0);
@@ -46,9 +48,9 @@ export function DueWithdrawalsScreen(): ReactNode {
   );
 
   return (
-    <Screen title="Withdrawals due" footer={footer}>
+    <Screen title="Not logged yet" footer={footer}>
       {due.length === 0 ? (
-        <EmptyState icon="check" title="Nothing is due" text="Home will tell you when the next one is." />
+        <EmptyState icon="check" title="Nothing to log" text="Home will tell you when the next one is." />
       ) : (
         <Text>Leave a tick on each one that you took. Any without a tick is skipped.</Text>
       )}
@@ -60,7 +62,7 @@ export function DueWithdrawalsScreen(): ReactNode {
               <ChoiceRow
                 key={occurrence.date}
                 role="checkbox"
-                title={requireAccount(ledger, regular.accountId).name}
+                title={accountsOf(regular, ledger)}
                 detail={format.fullDate(occurrence.date)}
                 value={format.money(regular.amount)}
                 checked={!isSkipped(occurrence)}
@@ -68,7 +70,7 @@ export function DueWithdrawalsScreen(): ReactNode {
               />
             ))}
           <Row
-            title={`Change the one on ${format.dayAndMonth(nextDueDate(regular))}`}
+            title={`Change the one on ${format.dateSeenFrom(yearOf(today), nextDueDate(regular))}`}
             onPress={() => navigation.navigate('LogWithdrawal', { regularId: regular.id })}
           />
         </Group>

@@ -2,16 +2,16 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { AmountField } from '@/components/ledger/AmountField';
 import { useSave } from '@/components/ledger/useSave';
 import { Button } from '@/components/ui/Button';
 import { useLeaveGuard } from '@/components/ui/form/useLeaveGuard';
 import { Screen } from '@/components/ui/layout/Screen';
 import { useAsk } from '@/components/ui/overlay/QuestionHost';
-import { editRegular, stopRegular } from '@/domain/regulars/changes';
+import { editRegular, scheduleRegular, stopRegular } from '@/domain/regulars/changes';
 import { nextDueDate } from '@/domain/regulars/schedule';
 
 import { MoreDetails } from '../components/MoreDetails';
+import { PaymentAmountField } from '../components/PaymentAmountField';
 import { PaymentFields } from '../components/PaymentFields';
 import { useAccountOptions } from '../hooks/useAccountOptions';
 import { type PaymentAnswers, usePaymentForm } from '../hooks/usePaymentForm';
@@ -20,7 +20,7 @@ import { useWithdrawalQuestions } from '../hooks/useWithdrawalQuestions';
 export function EditRegularScreen({
   route,
 }: StaticScreenProps<ReactNavigation.RootParamList['EditRegular']>): ReactNode {
-  const { regular } = route.params;
+  const { regular, isNew } = route.params;
   const ask = useAsk();
   const { save, isSaving } = useSave();
   const { askIfSpending } = useWithdrawalQuestions();
@@ -35,7 +35,8 @@ export function EditRegularScreen({
   const submit = async ({ date, repeat, ...answers }: PaymentAnswers): Promise<boolean> => {
     const payment = await askIfSpending(answers, regular);
     if (!payment) return false;
-    return save(editRegular(regular.id, payment, repeat ?? regular.frequency, date), {
+    const change = isNew ? scheduleRegular : editRegular;
+    return save(change(regular.id, payment, repeat ?? regular.frequency, date), {
       message: 'Regular withdrawal saved.',
     });
   };
@@ -58,10 +59,12 @@ export function EditRegularScreen({
   );
   return (
     <Screen kind="form" title="Regular withdrawal" footer={saveButton}>
-      <AmountField control={control} name="amount" label="Amount" large />
+      <PaymentAmountField control={control} autoFocus={isNew} />
       <PaymentFields control={control} accounts={accounts} dateLabel="Next date" repeat="always" />
       <MoreDetails control={control} accounts={accounts} />
-      <Button label="Stop repeating" kind="danger" icon="x-circle" onPress={() => leaveAfter(stop)} />
+      {!isNew && (
+        <Button label="Stop repeating" kind="danger" icon="x-circle" onPress={() => leaveAfter(stop)} />
+      )}
     </Screen>
   );
 }
