@@ -46,10 +46,7 @@ export async function tour({ phone, open, inspect, ledger, money }) {
   const first = withdrawalDraft({ accountId: 'ira', amount: money.amount, date: '2027-08-01' });
   await open({ ledger: changed(ledger, TODAY, withdrawal(first), startRegular('monthly', first, 'month')) });
   await inspect('home-over-and-due');
-  await phone
-    .button(NAMES.ira)
-    .filter({ hasText: /Aug 1$|Aug 1\D|\D1 Aug/ })
-    .click();
+  await phone.page.getByRole('button', { name: /, (Aug 1|1 Aug)$/ }).click();
   await phone.tap('Delete');
   await inspect('delete-regular-dialog');
   await phone.tap('Cancel');
@@ -72,4 +69,13 @@ export async function tour({ phone, open, inspect, ledger, money }) {
   await inspect('edit-regular');
   await phone.tap('Stop repeating');
   await inspect('stop-dialog');
+
+  const move = (id, to) => startRegular(id, { ...first, movedToAccountId: to, taxWithheld: 100_00 }, 'month');
+  await open({
+    pro: false,
+    ledger: changed(ledger, TODAY, move('shown', 'brokerage'), move('hidden', 'cash')),
+  });
+  await inspect('home-move-due');
+  await phone.tap('Already planned');
+  await inspect('regulars-hidden');
 }

@@ -94,9 +94,9 @@ export function useWithdrawalQuestions(): WithdrawalQuestions {
           {
             value: true,
             label: 'Yes, it is part of that',
-            detail: `That total goes to ${format.money(total.amount - draft.amount)}, so it counts once`,
+            detail: `That total goes to ${format.money(total.amount - draft.amount)}`,
           },
-          { value: false, label: 'No, it is extra', detail: 'It counts on top of that total', kind: 'tonal' },
+          { value: false, label: 'No, it is extra', detail: 'It counts on top', kind: 'tonal' },
         ],
       });
     },
