@@ -1,7 +1,8 @@
 import { changed, ledgerWith, withdrawal } from '../../test/ledgers';
 import { afterSetup, oneMore, twoYears } from '../../test/storage/households';
 import { removeAccount } from './accounts';
-import { asBackedUpOn, contentsOf, exceedsFreeLimits, withdrawalsLeftOut } from './restore';
+import { withPlan } from './change';
+import { asBackedUpOn, contentsOf, exceedsFreeLimits, lockAfter, withdrawalsLeftOut } from './restore';
 
 const threeAccounts = ledgerWith({ today: '2027-01-07', accounts: [{}, { name: 'IRA' }, { name: 'Roth' }] });
 
@@ -41,3 +42,24 @@ test('another year or a third account exceeds the free limits', () => {
   expect(exceedsFreeLimits(afterSetup, '2027-06-01')).toBe(true);
   expect(exceedsFreeLimits(threeAccounts, '2027-06-01')).toBe(true);
 });
+
+test.each([
+  [false, false, 'enrolled', false, /^$/],
+  [true, false, 'enrolled', true, /stays on/],
+  [true, false, 'passcodeOnly', true, /stays on/],
+  [true, true, 'noPasscode', false, /will be off/],
+  [false, true, 'enrolled', true, /will be turned on/],
+  [false, true, 'passcodeOnly', false, /will be off/],
+  [null, false, 'enrolled', false, /^$/],
+  [null, true, 'enrolled', true, /will be turned on/],
+  [null, true, 'noPasscode', false, /will be off/],
+])(
+  'with the lock %s here and %s in the file, a phone that is %s ends with %s',
+  (here, incoming, enrolment, isOn, note) => {
+    const locked = (lockEnabled) => (lockEnabled === null ? null : withPlan(afterSetup, { lockEnabled }));
+    expect(lockAfter(locked(here), locked(incoming), enrolment)).toEqual({
+      isOn,
+      note: expect.stringMatching(note),
+    });
+  },
+);

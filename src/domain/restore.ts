@@ -46,3 +46,16 @@ export function exceedsFreeLimits(ledger: Ledger, today: CalendarDate): boolean 
   const hasOtherYears = [firstYear, lastYear].some((year) => year !== yearOf(today));
   return hasOtherYears || accessTo(ledger, false, today).hiddenAccounts.length > 0;
 }
+
+/** A lock that is on stays on while the phone can open it. Incoming records turn it on only where Settings could. */
+export function lockAfter(
+  present: Ledger | null,
+  incoming: Ledger,
+  enrolment: 'enrolled' | 'passcodeOnly' | 'noPasscode',
+): { isOn: boolean; note: string } {
+  const wasOn = present?.plan.lockEnabled;
+  if (!wasOn && !incoming.plan.lockEnabled) return { isOn: false, note: '' };
+  if (wasOn && enrolment !== 'noPasscode') return { isOn: true, note: ' App lock stays on.' };
+  if (enrolment === 'enrolled') return { isOn: true, note: ' App lock will be turned on.' };
+  return { isOn: false, note: ' App lock will be off, because this phone has no face scan set up.' };
+}

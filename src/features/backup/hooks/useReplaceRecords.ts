@@ -4,12 +4,11 @@ import type { ReactNode } from 'react';
 import { useSaveFailure } from '@/components/ledger/useSaveFailure';
 import { useShowMessage } from '@/components/ui/messages/MessageProvider';
 import { useTask } from '@/components/ui/useTask';
-import type { StoredLedger } from '@/db/types';
 import { withPlan } from '@/domain/change';
 import type { Ledger } from '@/domain/model';
+import { lockAfter } from '@/domain/restore';
 import { useLedgerActions, useStoredLedger } from '@/providers/LedgerProvider';
 import { useServices } from '@/providers/ServicesProvider';
-import type { FaceEnrolment } from '@/services/types';
 
 import { useUnopenedData } from './useUnopenedData';
 
@@ -29,21 +28,6 @@ interface Replacer {
   isReplacing: boolean;
 }
 
-/** A lock that is on stays on while the phone can open it. Incoming records turn it on only where Settings could. */
-function lockAfter(
-  stored: StoredLedger,
-  incoming: Ledger,
-  enrolment: FaceEnrolment,
-): { isOn: boolean; note: string } {
-  const present =
-    stored.status === 'ready' ? stored.ledger : stored.status === 'damaged' ? stored.salvage.ledger : null;
-  const wasOn = present?.plan.lockEnabled;
-  if (!wasOn && !incoming.plan.lockEnabled) return { isOn: false, note: '' };
-  if (wasOn && enrolment !== 'noPasscode') return { isOn: true, note: ' App lock stays on.' };
-  if (enrolment === 'enrolled') return { isOn: true, note: ' App lock will be turned on.' };
-  return { isOn: false, note: ' App lock will be off, because this phone has no face scan set up.' };
-}
-
 export function useReplaceRecords(): Replacer {
   const navigation = useNavigation();
   const { faceScan, haptics, reminders } = useServices();
@@ -54,7 +38,9 @@ export function useReplaceRecords(): Replacer {
   const { run, isBusy } = useTask(useSaveFailure());
 
   const replace = async (ledger: Ledger, { text, label, done, ...question }: Wording): Promise<void> => {
-    const lock = lockAfter(stored, ledger, await faceScan.enrolment());
+    const present =
+      stored.status === 'ready' ? stored.ledger : stored.status === 'damaged' ? stored.salvage.ledger : null;
+    const lock = lockAfter(present, ledger, await faceScan.enrolment());
     if (!(await confirmLoss({ ...question, text: text + lock.note, answers: [{ value: 'yes', label }] })))
       return;
 
