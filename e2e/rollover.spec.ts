@@ -28,6 +28,7 @@ test('acceptance 12: on 2 January the dialog makes a new plan and closes the las
   await page.mouse.click(2, 2);
   await phone.expectFigures({ '4% of $480,000.00 is': '$19,200.00' });
   await expect(phone.control('radio', 'Last year plus inflation')).toBeHidden();
+  await expect(phone.text('Your 2027 records are kept.')).toBeVisible();
   await phone.tap('Confirm');
 
   await phone.expectFigures({ 'Left this year': '$19,200.00', Withdrawn: '$0.00' });
@@ -99,6 +100,7 @@ test('a clock set back reopens that year, and the later plan is offered again', 
 test('Pro raises last year by inflation, and is offered the same the year after', async ({ phone }) => {
   await phone.open({ today, ledger: withCustomBase(ledger), pro: true });
   await expect(phone.control('radio', 'Custom amount')).toBeChecked();
+  await expect(phone.button('Update balances')).toBeVisible();
   await phone.choose('Last year plus inflation');
   await expect(phone.button('Confirm')).toBeDisabled();
   await phone.type('Inflation', '3');
@@ -149,7 +151,9 @@ test('a silent rollover that cannot be stored asks instead', async ({ phone }) =
   await phone.expectFigures({ Allowance: '$19,200.00' });
 });
 
-test('a phone that cannot save lets its owner past the dialog until the next day', async ({ phone }) => {
+test('a phone that cannot save lets its owner past the dialog until they return to Home', async ({
+  phone,
+}) => {
   await phone.open({ today, ledger });
   await expect(newYearDialog(phone)).toBeVisible();
   await expect(phone.button('Confirm later')).toBeHidden();
@@ -158,6 +162,9 @@ test('a phone that cannot save lets its owner past the dialog until the next day
   await phone.tap('OK');
   await phone.tap('Confirm later');
   await phone.tab('Settings');
-  await phone.comeBackOn('2028-01-03');
-  await expect(newYearDialog(phone)).toBeVisible();
+  await expect(phone.heading('Settings')).toBeVisible();
+  await phone.setStorageFull(false);
+  await phone.tab('Home');
+  await phone.tap('Confirm');
+  await expect.poll(() => storedYears(phone)).toEqual(['2027 closed', '2028 active']);
 });

@@ -1,4 +1,6 @@
+import { removeAccount } from '../../src/domain/accounts';
 import { setPreferences } from '../../src/domain/preferences';
+import { setCustomBase } from '../../src/domain/yearPlan/changes';
 import { changed } from '../../test/ledgers';
 import { NAMES, TODAY } from '../support/worstCase';
 
@@ -28,6 +30,21 @@ export async function tour({ phone, open, inspect, ledger, money }) {
   await phone.tab('Settings');
   await phone.tap('Plan base');
   await inspect('plan-base');
+
+  await open({
+    ledger: changed(ledger, TODAY, setPreferences({ autoRecalc: true }), setCustomBase(money.balance)),
+  });
+  await phone.comeBackOn('2028-01-02');
+  await phone.button('Change amount').waitFor();
+  await inspect('notice-custom');
+
+  await open({
+    ledger: changed(ledger, TODAY, ...ledger.accounts.map(({ id }) => removeAccount(id))),
+    pro: false,
+  });
+  await phone.comeBackOn('2028-01-02');
+  await phone.button('Add account').waitFor();
+  await inspect('new-year-no-savings');
 
   await open({ pro: false });
   await phone.comeBackOn('2029-01-02');

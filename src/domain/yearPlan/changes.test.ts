@@ -18,7 +18,16 @@ test('the allowance never changes silently', () => {
 test("on request it follows an account's balance in and out", () => {
   expect(allowanceAfter(addRoth, shiftBase(100_000_00))).toBe(24_000_00);
   expect(allowanceAfter(shiftBase(-100_000_00))).toBe(16_000_00);
-  expect(allowanceAfter(shiftBase(-600_000_00))).toBe(0);
+});
+
+test('no change takes the base to zero', () => {
+  const refusal = 'That would leave no allowance';
+  const emptied = typeBalance('savings', 0);
+  expect(() => allowanceAfter(shiftBase(-600_000_00))).toThrow(refusal);
+  expect(() => allowanceAfter(emptied, correctBase)).toThrow(refusal);
+  expect(() =>
+    changed(fresh, '2028-01-02', emptied, newYear(), setCustomBase(1_00), returnToStartOfYearTotal),
+  ).toThrow(refusal);
 });
 
 test('a new rate applies to this year alone, on the same base', () => {

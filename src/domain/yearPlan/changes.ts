@@ -7,11 +7,19 @@ import { sidesOf } from '../withdrawals/balanceEffects';
 import { withdrawalsIn } from '../withdrawals/totals';
 import { findYearPlan, withYearPlan } from './yearPlans';
 
+/** Why this year's base cannot be changed to this one. */
+export function baseProblem(base: Money | undefined): string | undefined {
+  return base === 0 ? 'That would leave no allowance. Add a balance first.' : undefined;
+}
+
 export function amendThisYear(amend: (plan: YearPlan, ledger: Ledger) => Partial<YearPlan>): LedgerChange {
   return (ledger, { today }) => {
     const plan = findYearPlan(ledger, yearOf(today));
     if (!plan) throw new Refusal('A new year has begun. Go back to Home to set its allowance first.');
-    return withYearPlan(ledger, { ...plan, ...amend(plan, ledger) });
+    const fields = amend(plan, ledger);
+    const problem = baseProblem(fields.base);
+    if (problem) throw new Refusal(problem);
+    return withYearPlan(ledger, { ...plan, ...fields });
   };
 }
 

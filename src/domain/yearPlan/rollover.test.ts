@@ -6,7 +6,7 @@ import { typeBalance } from '../accounts';
 import { setPreferences } from '../preferences';
 import { acceptRolloverBalances, correctBase, setCustomBase } from './changes';
 import { rolloverStep, startYear } from './rollover';
-import { findYearPlan, recordedYears } from './yearPlans';
+import { confirmedPlan, findYearPlan, recordedYears } from './yearPlans';
 
 const TODAY = '2027-08-16';
 const JANUARY = '2028-01-02';
@@ -65,9 +65,13 @@ describe('a silent rollover', () => {
     });
   });
 
-  test('keeps a custom base', () => {
+  test('keeps a custom base, and leaves it to be reviewed', () => {
     const ledger = opened(changed(automatic, TODAY, setCustomBase(750_000_00)), JANUARY);
-    expect(findYearPlan(ledger, 2028)).toMatchObject({ allowance: 30_000_00, unreviewedBalancesOn: null });
+    expect(findYearPlan(ledger, 2028)).toMatchObject({ allowance: 30_000_00, unreviewedBalancesOn: TODAY });
+  });
+
+  test('gives way to the dialog when there is nothing to count', () => {
+    expect(step(changed(automatic, TODAY, typeBalance('savings', 0)), JANUARY)).toBe('ask');
   });
 });
 
@@ -77,6 +81,11 @@ describe('a clock set forward and then back', () => {
   test("reopens today's year, and asks about the later plan when its year comes", () => {
     expect(statuses(putRight)).toEqual(['2027 active', '2030 closed']);
     expect(step(putRight, '2030-01-01')).toBe('ask');
+  });
+
+  test('gives the later year no allowance meanwhile', () => {
+    expect(confirmedPlan(putRight, 2030)).toBeUndefined();
+    expect(recordedYears(putRight)).toEqual([2027]);
   });
 
   test('lets the user keep that plan or start afresh', () => {

@@ -2,10 +2,11 @@ import type { Access } from '../access';
 import { activeAccounts, oldestBalanceDay, totalBalance } from '../accounts';
 import { fractionOf, WHOLE } from '../arithmetic';
 import { type LedgerChange, Refusal, withPlan } from '../change';
-import { yearOf } from '../dates';
+import { yearOf, yearSpan } from '../dates';
 import type { CalendarDate, Ledger, Money, Rate, YearPlan } from '../model';
+import { type Occurrence, occurrencesUntil } from '../regulars/schedule';
 import { amendThisYear } from './changes';
-import { allowanceFor, findYearPlan, withYearPlan } from './yearPlans';
+import { allowanceFor, confirmedPlan, findYearPlan, withYearPlan } from './yearPlans';
 
 export type BaseChoice =
   | { source: 'balances' }
@@ -66,26 +67,29 @@ export function rolloverStep(
   }
   const hasMovedOn = ledger.yearPlans.some((plan) => plan.status === 'active' && plan.year < year);
   const isNewYear = hasMovedOn && !findYearPlan(ledger, year);
-  return access.autoRecalc && isNewYear ? startYearSilently(access.customBase) : 'ask';
+  const hasBase = (access.customBase ?? totalBalance(activeAccounts(ledger))) > 0;
+  return access.autoRecalc && isNewYear && hasBase ? startYearSilently(access.customBase) : 'ask';
 }
 
 function startYearSilently(customBase: Money | null): LedgerChange {
   return (ledger, moment) => {
     if (isConfirmed(ledger, moment.today)) return ledger;
     const { rate } = precedingPlan(ledger, yearOf(moment.today));
-    if (customBase !== null) return startYear(rate, { source: 'custom', amount: customBase })(ledger, moment);
-
-    const unreviewedBalancesOn = oldestBalanceDay(activeAccounts(ledger)) ?? null;
-    return amendThisYear(() => ({ unreviewedBalancesOn }))(
-      startYear(rate, { source: 'balances' })(ledger, moment),
-      moment,
-    );
+    const choice: BaseChoice =
+      customBase === null ? { source: 'balances' } : { source: 'custom', amount: customBase };
+    const unreviewedBalancesOn = oldestBalanceDay(activeAccounts(ledger)) ?? moment.today;
+    return amendThisYear(() => ({ unreviewedBalancesOn }))(startYear(rate, choice)(ledger, moment), moment);
   };
+}
+
+/** Regular withdrawals that fell due before this year. Until they are logged, the balances may still hold them. */
+export function dueBefore(year: number, { regulars }: Access): Occurrence[] {
+  return occurrencesUntil(regulars, yearSpan(year - 1).to);
 }
 
 /** Whether today's year has a plan that needs no asking about. */
 export function isConfirmed(ledger: Ledger, today: CalendarDate): boolean {
-  return findYearPlan(ledger, yearOf(today))?.unconfirmed === false;
+  return confirmedPlan(ledger, yearOf(today)) !== undefined;
 }
 
 function chosenBase(ledger: Ledger, year: number, choice: BaseChoice): Partial<YearPlan> | undefined {

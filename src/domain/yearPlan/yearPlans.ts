@@ -10,9 +10,16 @@ export function findYearPlan(ledger: Ledger, year: number): YearPlan | undefined
   return ledger.yearPlans.find((plan) => plan.year === year);
 }
 
-/** Every year with a plan or a withdrawal, latest first. */
+/** A plan left over from a wrong clock sets no allowance until its year comes and the user keeps it. */
+export function confirmedPlan(ledger: Ledger, year: number): YearPlan | undefined {
+  const plan = findYearPlan(ledger, year);
+  return plan?.unconfirmed ? undefined : plan;
+}
+
+/** Every year with a confirmed plan or a withdrawal, latest first. */
 export function recordedYears(ledger: Ledger): number[] {
-  const years = new Set([...ledger.yearPlans.map((plan) => plan.year), ...yearsWithWithdrawals(ledger)]);
+  const planned = ledger.yearPlans.filter((plan) => !plan.unconfirmed).map((plan) => plan.year);
+  const years = new Set([...planned, ...yearsWithWithdrawals(ledger)]);
   return [...years].sort((a, b) => b - a);
 }
 

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { yearOf, yearSpan } from '@/domain/dates';
 import { withdrawnIn } from '@/domain/withdrawals/totals';
-import { findYearPlan } from '@/domain/yearPlan/yearPlans';
+import { confirmedPlan } from '@/domain/yearPlan/yearPlans';
 import { useFormat } from '@/providers/FormatProvider';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useTheme } from '@/providers/ThemeProvider';
@@ -24,7 +24,7 @@ export function YearCard({ year }: { year: number }): ReactNode {
   const { palette, isCramped } = useTheme();
   const ledger = useLedger();
   const isThisYear = yearOf(useToday()) === year;
-  const allowance = findYearPlan(ledger, year)?.allowance ?? null;
+  const allowance = confirmedPlan(ledger, year)?.allowance ?? null;
   const withdrawn = withdrawnIn(ledger, yearSpan(year));
   const figures = yearSummary(allowance, withdrawn, useFormat());
 

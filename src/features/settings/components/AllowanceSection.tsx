@@ -22,8 +22,8 @@ export function AllowanceSection(): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const { save } = useSave();
-  const { rate, year } = useYearPlan();
-  const { autoRecalc, customBase, regulars } = useAccess();
+  const { rate, year, base, baseSource } = useYearPlan();
+  const { autoRecalc, regulars } = useAccess();
   return (
     <Section title="Planning">
       <Row
@@ -42,7 +42,7 @@ export function AllowanceSection(): ReactNode {
         wanted="plan"
         icon="layers"
         title="Plan base"
-        detail={customBase === null ? 'Start-of-year total' : `Custom amount, ${format.money(customBase)}`}
+        detail={baseSource === 'balances' ? 'Start-of-year total' : `Custom amount, ${format.money(base)}`}
         onPress={() => navigation.navigate('PlanBase')}
       />
       <ProRow wanted="plan" {...AUTO_RECALCULATE}>

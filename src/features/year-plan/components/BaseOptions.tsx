@@ -58,7 +58,6 @@ export function BaseOptions({
           ))}
         </Group>
       )}
-      {source === 'balances' && <UpdateBalancesButton onPress={onUpdateBalances} />}
       {source === 'inflation' && (
         <RateField
           control={control}
@@ -68,6 +67,7 @@ export function BaseOptions({
         />
       )}
       {source === 'custom' && <AmountField control={control} name="amount" label="Amount" />}
+      <UpdateBalancesButton onPress={onUpdateBalances} />
     </>
   );
 }

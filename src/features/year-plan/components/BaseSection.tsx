@@ -6,7 +6,7 @@ import { useYearPlan } from '@/components/ledger/useYearPlan';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
-import { NO_BALANCE } from '@/domain/setup';
+import { baseProblem } from '@/domain/yearPlan/changes';
 import { useFormat } from '@/providers/FormatProvider';
 
 import { useCorrectBase } from '../hooks/useCorrectBase';
@@ -32,12 +32,7 @@ export function BaseSection(): ReactNode {
       <SectionTitle title="Savings counted" />
       <Text tone="secondary">{`${format.money(plan.base)} ${origin}. ${comparison}`}</Text>
       {base !== plan.base && (
-        <Button
-          label="Recalculate"
-          busy={isSaving}
-          disabledReason={base === 0 ? NO_BALANCE : undefined}
-          onPress={correct}
-        />
+        <Button label="Recalculate" busy={isSaving} disabledReason={baseProblem(base)} onPress={correct} />
       )}
       <UpdateBalancesButton onPress={() => navigation.navigate('UpdateBalances', {})} />
     </>

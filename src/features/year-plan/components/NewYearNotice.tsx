@@ -5,22 +5,45 @@ import { useSave } from '@/components/ledger/useSave';
 import { useYearPlan } from '@/components/ledger/useYearPlan';
 import { Notice } from '@/components/ui/Notice';
 import type { CalendarDate } from '@/domain/model';
-import { acceptRolloverBalances } from '@/domain/yearPlan/changes';
+import { acceptRolloverBalances, baseProblem } from '@/domain/yearPlan/changes';
+import { dueBefore } from '@/domain/yearPlan/rollover';
+import { useAccess } from '@/providers/EntitlementProvider';
 import { useFormat } from '@/providers/FormatProvider';
 
 import { useCorrectBase } from '../hooks/useCorrectBase';
+import { UnloggedNotice } from './UnloggedNotice';
 
-/** After a silent rollover: how old its balances were, and a way to use newer ones. */
+/** After a silent rollover: what the allowance was worked out from, and a way to change that. */
 export function NewYearNotice({ balancesOn }: { balancesOn: CalendarDate }): ReactNode {
   const navigation = useNavigation();
   const { save } = useSave();
   const { base, correct } = useCorrectBase();
   const format = useFormat();
   const plan = useYearPlan();
-  const haveChanged = base !== plan.base;
+  const unlogged = dueBefore(plan.year, useAccess()).length;
+  const haveChanged = base !== plan.base && !baseProblem(base);
   const update = { label: 'Update balances', onPress: () => navigation.navigate('UpdateBalances', {}) };
   const keep = { label: 'Keep it', onPress: () => save(acceptRolloverBalances) };
 
+  if (plan.baseSource !== 'balances') {
+    return (
+      <Notice
+        icon="calendar"
+        text={`Your ${plan.year} allowance is again ${format.percent(plan.rate)} of ${format.money(plan.base)}, with nothing added for inflation.`}
+        mainAction={{ label: 'Change amount', onPress: () => navigation.navigate('PlanBase') }}
+        otherActions={[keep]}
+      />
+    );
+  }
+  if (unlogged > 0) {
+    return (
+      <UnloggedNotice
+        count={unlogged}
+        year={plan.year}
+        onReview={() => navigation.navigate('DueWithdrawals')}
+      />
+    );
+  }
   return (
     <Notice
       icon="calendar"

@@ -16,15 +16,17 @@ import { Text } from '@/components/ui/Text';
 import type { LedgerChange } from '@/domain/change';
 import type { Money } from '@/domain/model';
 import { baseField } from '@/domain/money/numberFields';
-import { returnToStartOfYearTotal, setCustomBase } from '@/domain/yearPlan/changes';
+import { baseProblem, returnToStartOfYearTotal, setCustomBase } from '@/domain/yearPlan/changes';
 import { useFormat } from '@/providers/FormatProvider';
 import { useLedger } from '@/providers/LedgerProvider';
 
 export function PlanBaseForm(): ReactNode {
   const { changeAllowance, isSaving } = useChangeAllowance();
-  const { baseMode, customBase } = useLedger().plan;
+  const remembered = useLedger().plan.customBase;
   const format = useFormat();
   const plan = useYearPlan();
+  const baseMode = plan.baseSource === 'balances' ? 'startOfYear' : 'custom';
+  const customBase = baseMode === 'custom' ? plan.base : remembered;
   const [mode, setMode] = useState(baseMode);
   const amount = baseField(format);
   const { control, handleSubmit } = useZodForm(z.object({ amount }), {
@@ -52,7 +54,12 @@ export function PlanBaseForm(): ReactNode {
     : () => apply(returnToStartOfYearTotal, plan.startOfYearTotal);
 
   return (
-    <Screen title="Plan base" footer={differs && <Button label="Save" busy={isSaving} onPress={submit} />}>
+    <Screen
+      title="Plan base"
+      footer={
+        differs && <Button label="Save" busy={isSaving} disabledReason={baseProblem(base)} onPress={submit} />
+      }
+    >
       <Text tone="secondary">Choose the savings that your allowance is worked out from.</Text>
       <Group radioLabel="Plan base">
         <ChoiceRow

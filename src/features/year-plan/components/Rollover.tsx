@@ -1,3 +1,4 @@
+import { getFocusedRouteNameFromRoute, useNavigationState } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { yearOf } from '@/domain/dates';
@@ -18,6 +19,17 @@ export function Rollover(): ReactNode {
   const step = rolloverStep(ledger, useAccess(), today);
   const [failedOn, setFailedOn] = useState<CalendarDate>();
   const [postponedOn, setPostponedOn] = useState<CalendarDate>();
+
+  // Coming back to Home ends a postponement, since the phone may be able to save again.
+  const isHome = useNavigationState(
+    ({ routes: [tabs, above] }) =>
+      tabs && !above && (getFocusedRouteNameFromRoute(tabs) ?? 'Home') === 'Home',
+  );
+  const [wasHome, setWasHome] = useState(isHome);
+  if (isHome !== wasHome) {
+    setWasHome(isHome);
+    if (isHome) setPostponedOn(undefined);
+  }
 
   const hasFailed = failedOn === today;
   const isDue = typeof step === 'function' && isChecked && !hasFailed;
