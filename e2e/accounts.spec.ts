@@ -58,7 +58,7 @@ test('editing an account leaves the allowance, and a failed save keeps the form'
   await phone.tap('Save');
 
   await expect(phone.heading('Nest egg')).toBeVisible();
-  await phone.expectFigures({ Balance: '$450,000.00', 'Last updated': 'June 15' });
+  await phone.expectFigures({ Balance: '$450,000.00', 'Balance last typed': 'June 15' });
   await phone.tap('Back');
   await expectAllowance(phone, '$20,000.00');
 });
@@ -81,12 +81,32 @@ test('an account with no withdrawals is deleted, even the last', async ({ phone,
   await phone.tap('Delete account');
   await expect(phone.dialog()).toContainText('deleted for good');
   await phone.tap('Delete');
-  await phone.tap('Change allowance');
-  await expect(phone.text('Your allowance is now $0.00.')).toBeVisible();
   await expect(phone.text('No accounts')).toBeVisible();
   await expect(phone.heading('Archived')).toBeHidden();
+  await expect(phone.dialog()).toBeHidden();
   await page.reload();
-  await expectAllowance(phone, '$0.00');
+  await expectAllowance(phone, '$20,000.00');
+});
+
+test('a name that is taken is refused beside its field', async ({ phone }) => {
+  await openAccounts(phone, ledgerOf());
+  await phone.tap('Add account');
+  await phone.type('Account name', 'savings ');
+  await phone.tap('Save');
+  await expect(phone.text('Another account has this name.')).toBeVisible();
+  await expect(phone.field('Account name')).toBeFocused();
+});
+
+test('a lapse while a third account is typed opens the Paywall and keeps the form', async ({ phone }) => {
+  await openAccounts(phone, ledgerOf(PENSION), true);
+  await phone.tap('Add account');
+  await phone.type('Account name', 'Shares');
+  await phone.type('Current balance', '100');
+  await phone.useDevPanel('Pro expired');
+  await phone.tap('Save');
+  await expect(phone.heading('Add all your accounts')).toBeVisible();
+  await phone.tap('Close');
+  await expect(phone.field('Account name')).toHaveValue('Shares');
 });
 
 test('an account with withdrawals is archived, and can be restored', async ({ phone }) => {

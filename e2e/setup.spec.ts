@@ -131,6 +131,17 @@ test('Pro adds a third account, and removing one keeps the others', async ({ pho
   await phone.expectFigures({ 'Total of 2 accounts': '$600.00', Second: '$200.00', Third: '$400.00' });
 });
 
+test('two accounts with one name stop Setup until either is renamed', async ({ phone }) => {
+  await openAccountStep(phone);
+  await enterAccount(phone, 'IRA', '100');
+  await phone.tap('Add another account');
+  await enterAccount(phone, 'ira', '200');
+  await expect(phone.text('Account 2: Another account has this name.')).toBeVisible();
+  await phone.field('Account name').first().fill('My IRA');
+  await expect(phone.text('Another account has this name.')).toHaveCount(0);
+  await finishFromAccountStep(phone);
+});
+
 test('nothing can have been taken on 1 January', async ({ phone }) => {
   await openAccountStep(phone, { today: '2027-01-01' });
   await expect(phone.field('Current balance')).toBeVisible();

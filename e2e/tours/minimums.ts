@@ -1,4 +1,4 @@
-import { addAccount, editAccount } from '../../src/domain/accounts';
+import { addAccount, editAccount, removeAccount } from '../../src/domain/accounts';
 import { accountDraft, changed } from '../../test/ledgers';
 import { minimum } from '../../test/minimums';
 import { openAccount, typeBirthDate } from '../minimums/steps';
@@ -19,6 +19,13 @@ export async function tour({ phone, open, inspect, ledger, money }) {
   await typeBirthDate(phone, '1954-09-30');
   await phone.page.getByRole('textbox', { name: 'Balance on' }).fill(money.typed);
   await inspect('estimate');
+  await phone.tap('Save');
+  await phone.tap('Dismiss message');
+  await phone.tap('Edit account');
+  await phone.pick('Account type', 'Roth');
+  await phone.tap('Save');
+  await phone.button('Remove and save').waitFor();
+  await inspect('new-type-dialog');
 
   const secondIra = editAccount('brokerage', { name: NAMES.brokerage, type: 'IRA', balance: money.balance });
   await openWith(
@@ -36,6 +43,10 @@ export async function tour({ phone, open, inspect, ledger, money }) {
   await phone.button('Provider’s figure').first().click();
   await phone.tap('Remove minimum');
   await inspect('remove-dialog');
+
+  await openWith(secondIra, owes('ira', '2027-12-31'), removeAccount('ira'));
+  await openAccount(phone, NAMES.ira);
+  await inspect('archived');
 
   const pension = accountDraft({
     name: 'Pension',

@@ -4,6 +4,7 @@ import {
   addAccount,
   editAccount,
   findAccount,
+  isNameTaken,
   removeAccount,
   restoreAccount,
   totalBalance,
@@ -58,3 +59,20 @@ test.each([
     expect(totalBalance(activeAccounts(changed(ledger, TODAY, restoreAccount('roth'))))).toBe(restored);
   },
 );
+
+test('a name is taken whatever its case and spacing', () => {
+  const names = [' my  ira', 'My IRA 2'];
+  expect(names.map((name) => isNameTaken(name, [{ name: 'My IRA' }]))).toEqual([true, false]);
+});
+
+test('an account is not restored while another has its name', () => {
+  const used = withdrawal({ accountId: 'roth', amount: 1_00, date: TODAY });
+  const replaced = changed(
+    two,
+    TODAY,
+    used,
+    removeAccount('roth'),
+    addAccount(accountDraft({ id: 'new', name: 'ROTH' })),
+  );
+  expect(() => changed(replaced, TODAY, restoreAccount('roth'))).toThrow('Another account has this name');
+});

@@ -1,5 +1,6 @@
 import { sumOf } from './arithmetic';
 import { type LedgerChange, Refusal, withPlan } from './change';
+import { minimumsAfterRetyping } from './minimums/retype';
 import type { Account, AccountType, CalendarDate, Ledger, Money } from './model';
 import { addOpeningTotal } from './withdrawals/openingTotals';
 import { touchesAccount } from './withdrawals/totals';
@@ -11,6 +12,8 @@ export interface AccountDraft {
   balance: Money;
   alreadyTaken: Money;
 }
+
+export const NAME_TAKEN = 'Another account has this name. Rename one, so you can tell them apart.';
 
 export function accountTypeName(type: AccountType): string {
   return type === '401k' ? '401(k)' : type;
@@ -50,6 +53,16 @@ export function withAccount(ledger: Ledger, id: string, fields: Partial<Account>
   return { ...ledger, accounts: ledger.accounts.map((account) => (account.id === id ? changed : account)) };
 }
 
+/** Lists and reports know an account by its name, so no two active ones may share it. */
+export function isNameTaken(name: string, others: Pick<Account, 'name'>[]): boolean {
+  const plain = (text: string): string => text.trim().replace(/\s+/g, ' ').toLowerCase();
+  return others.some((other) => plain(other.name) === plain(name));
+}
+
+export function otherAccounts(ledger: Ledger, id: string): Account[] {
+  return activeAccounts(ledger).filter((account) => account.id !== id);
+}
+
 /** A form picks its id when it opens, so saving it twice adds one account. */
 export function addAccount({ alreadyTaken, ...draft }: AccountDraft): LedgerChange {
   return (ledger, moment) => {
@@ -75,10 +88,10 @@ export function editAccount(
   { name, type, balance }: Pick<Account, 'name' | 'type' | 'balance'>,
 ): LedgerChange {
   return (ledger, moment) => {
-    const renamed = withAccount(ledger, id, { name, type, updatedAt: moment.now });
-    return balance === requireAccount(ledger, id).balance
-      ? renamed
-      : typeBalance(id, balance)(renamed, moment);
+    const account = requireAccount(ledger, id);
+    const minimums = minimumsAfterRetyping(ledger, account, type).kept;
+    const renamed = withAccount({ ...ledger, minimums }, id, { name, type, updatedAt: moment.now });
+    return balance === account.balance ? renamed : typeBalance(id, balance)(renamed, moment);
   };
 }
 
@@ -105,5 +118,9 @@ export function removeAccount(id: string): LedgerChange {
 }
 
 export function restoreAccount(id: string): LedgerChange {
-  return (ledger, { now }) => withAccount(ledger, id, { archived: false, updatedAt: now });
+  return (ledger, { now }) => {
+    if (isNameTaken(requireAccount(ledger, id).name, otherAccounts(ledger, id)))
+      throw new Refusal(NAME_TAKEN);
+    return withAccount(ledger, id, { archived: false, updatedAt: now });
+  };
 }

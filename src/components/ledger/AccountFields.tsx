@@ -3,6 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { accountTypeName } from '@/domain/accounts';
 import { typeNamedIn } from '@/domain/accountTypes';
+import { yearOf, yearSpan } from '@/domain/dates';
 import { ACCOUNT_TYPES } from '@/domain/model';
 import { canHaveOpeningTotal } from '@/domain/withdrawals/openingTotals';
 import { useFormat } from '@/providers/FormatProvider';
@@ -69,7 +70,7 @@ export function AccountFields({ control, index, isNew }: AccountFieldsProps): Re
           name={`accounts.${index}.alreadyTaken`}
           label="Already taken this year"
           optional
-          hint="The total you took from this account before today."
+          hint={`What you took from this account since ${format.dayAndMonth(yearSpan(yearOf(today)).from)}, before tax. Leave out today.`}
           readBack={(amount) => `${format.money(amount)} counts as withdrawn. The balance stays as typed.`}
         />
       )}

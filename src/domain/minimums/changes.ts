@@ -61,6 +61,15 @@ export function saveEstimate(draft: EstimateDraft): LedgerChange {
   };
 }
 
+/** Lets another IRA pay this minimum, by giving it one of zero for the same owner and period. */
+export function shareMinimum({ ownerId, deadline }: RequiredMinimum, accountId: string): LedgerChange {
+  return (ledger, moment) =>
+    saveMinimum({ id: moment.newId(), accountId, ownerId, amount: 0, deadline, working: null })(
+      ledger,
+      moment,
+    );
+}
+
 export function removeMinimum(id: string): LedgerChange {
   return (ledger) => ({ ...ledger, minimums: ledger.minimums.filter((minimum) => minimum.id !== id) });
 }

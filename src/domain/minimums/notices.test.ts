@@ -85,10 +85,12 @@ test('no amount is given while an opening total waits to be split', () => {
   expect(notices(ledger, today)).toMatchObject([{ kind: 'question', question: { since: '2027-07-01' } }]);
 });
 
-test('an archived account raises no notice', () => {
-  const ledger = after(ira(50_000_00), takes(1_00), removeAccount('ira'));
-  expect([...notices(ledger, TODAY), ...notices(ledger, NEXT_YEAR)]).toEqual([]);
-  expect(minimumsAboveAllowance(ledger, TODAY)).toBeNull();
+test('an archived account’s minimum is named until it is met, and no new figure is asked for', () => {
+  const ledger = after(ira(5_000_00), takes(1_00), removeAccount('ira'));
+  expect(notices(ledger, TODAY)).toMatchObject([{ kind: 'due', accounts: [{ id: 'ira' }] }]);
+  expect(notices(ledger, NEXT_YEAR)).toMatchObject([{ kind: 'overdue', needingFigure: [] }]);
+  const met = changed(ledger, TODAY, takes(4_999_00));
+  expect([...notices(met, TODAY), ...notices(met, NEXT_YEAR)]).toEqual([]);
 });
 
 test('after a lapse, money owed from a hidden account is still named, but no figure is asked for', () => {

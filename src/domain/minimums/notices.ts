@@ -10,7 +10,7 @@ import { currentProgress, isPeriodOver, latestMinimum } from './standing';
 
 interface Unmet {
   progress: MinimumProgress;
-  /** The active accounts that can pay it. There is at least one. */
+  /** The active accounts that can pay it or, with none left, the archived ones that owe it. */
   accounts: Account[];
 }
 
@@ -53,7 +53,7 @@ export function minimumsAboveAllowance(
 ): { required: Money; allowance: Money } | null {
   const { year, allowance } = currentYearPlan(ledger, today);
   const required = sumOf(minimumPools(ledger), (pool) => {
-    if (pool.periodStart > today || yearOf(pool.deadline) < year - 1 || payers(pool).length === 0) return 0;
+    if (pool.periodStart > today || yearOf(pool.deadline) < year - 1) return 0;
     if (!isPeriodOver(pool, today)) return pool.required;
     const periodEnd = yearFrom(pool.periodStart).to;
     const hasWaited = pool.deadline > periodEnd && yearOf(pool.deadline) === year;
@@ -66,7 +66,7 @@ function unmetNotice(progress: MinimumProgress, needingFigure: Account[]): Minim
   const { status, minimums, questions } = progress;
   const unmet = { progress, accounts: payers(progress) };
   const isPutAway = status === 'overdue' && minimums.every((minimum) => minimum.dismissed);
-  if (unmet.accounts.length === 0 || isPutAway) return undefined;
+  if (isPutAway) return undefined;
   if (questions[0]) return { ...unmet, kind: 'question', question: questions[0] };
   if (status === 'due') return { ...unmet, kind: 'due' };
   return {
@@ -78,5 +78,6 @@ function unmetNotice(progress: MinimumProgress, needingFigure: Account[]): Minim
 }
 
 function payers(pool: MinimumPool): Account[] {
-  return pool.accounts.filter((account) => !account.archived);
+  const active = pool.accounts.filter((account) => !account.archived);
+  return active.length > 0 ? active : pool.accounts;
 }

@@ -20,7 +20,7 @@ export function minimumPools(ledger: Ledger): MinimumPool[] {
   for (const minimum of ledger.minimums) {
     const { id, ownerId, amount, periodStart, deadline } = minimum;
     const account = requireAccount(ledger, minimum.accountId);
-    const key = poolsByOwner(account.type) && ownerId !== INHERITED.id ? `${ownerId} ${periodStart}` : id;
+    const key = isPooled(account, ownerId) ? `${ownerId} ${periodStart}` : id;
     const pool = pools.get(key) ?? { minimums: [], accounts: [], required: 0, periodStart, deadline };
     pools.set(key, {
       minimums: [...pool.minimums, minimum],
@@ -37,8 +37,22 @@ export function includesAccount(pool: MinimumPool, accountId: string): boolean {
   return pool.accounts.some((account) => account.id === accountId);
 }
 
+/** Of these accounts, the IRAs that could take over a minimum whose own accounts are all archived. */
+export function possiblePayers(ledger: Ledger, pool: MinimumPool, accounts: Account[]): Account[] {
+  const ownerId = pool.minimums[0]?.ownerId;
+  if (!pool.accounts.every((account) => account.archived && isPooled(account, ownerId))) return [];
+  const others = ledger.minimums.filter((minimum) => minimum.ownerId !== ownerId);
+  return accounts.filter(
+    (account) => isPooled(account, ownerId) && others.every(({ accountId }) => accountId !== account.id),
+  );
+}
+
 /** The last day on which a withdrawal counts: the end of the period's year, or a deadline after that. */
 export function lastDayOf({ periodStart, deadline }: MinimumPool): CalendarDate {
   const { to } = yearFrom(periodStart);
   return deadline > to ? deadline : to;
+}
+
+function isPooled({ type }: Account, ownerId: string | undefined): boolean {
+  return poolsByOwner(type) && ownerId !== INHERITED.id;
 }

@@ -3,6 +3,7 @@ import { sumOf } from '../arithmetic';
 import { plusDays, plusMonths, yearFrom } from '../dates';
 import type { AccountType, CalendarDate, Ledger, Money, PaymentDetails } from '../model';
 import { entriesInPeriod, type OpeningQuestion } from '../withdrawals/openingTotals';
+import { countedAmount } from '../withdrawals/totals';
 import { includesAccount, lastDayOf, type MinimumPool, minimumPools } from './pools';
 
 export interface MinimumProgress extends MinimumPool {
@@ -10,6 +11,8 @@ export interface MinimumProgress extends MinimumPool {
   taken: Money;
   /** The part of `taken` that made up for a shortfall, after the period had ended. */
   takenLate: Money;
+  /** The part of `taken` that reached another of the user's accounts. */
+  moved: Money;
   /** Taken in this period, but counted towards an earlier minimum. */
   paidToEarlier: Money;
   remaining: Money;
@@ -24,6 +27,7 @@ interface Contribution {
   accountId: string;
   date: CalendarDate;
   amount: Money;
+  moved: Money;
 }
 
 interface Tally {
@@ -68,6 +72,7 @@ export function progressOf(ledger: Ledger, pool: MinimumPool, today: CalendarDat
     ...pool,
     taken,
     takenLate: total(contributions.filter(({ date }) => date > lastDay)),
+    moved: sumOf(contributions, ({ moved }) => moved),
     paidToEarlier: total(claims.contributions.filter(({ accountId }) => includesAccount(pool, accountId))),
     remaining,
     status: remaining === 0 ? 'met' : unmet,
@@ -99,11 +104,13 @@ function tally(ledger: Ledger, pool: MinimumPool, earlier: Tally, today: Calenda
       const { id, date, accountId } = entry;
       if (date > today || isAsked(id)) continue;
 
-      const available = Math.max(0, amountTowardsMinimum(ledger, entry) - (claimed.get(id) ?? 0));
+      const towards = amountTowardsMinimum(ledger, entry);
+      const available = Math.max(0, towards - (claimed.get(id) ?? 0));
       // Past its own year a minimum takes only what it is owed. The rest belongs to the next one.
       const amount = date > periodEnd ? Math.min(available, owed) : available;
       owed = Math.max(0, owed - amount);
-      if (amount > 0) contributions.push({ id, accountId, date, amount });
+      const moved = Math.min(amount, towards - countedAmount(entry));
+      if (amount > 0) contributions.push({ id, accountId, date, amount, moved });
     }
     if (owed === 0) break;
   }

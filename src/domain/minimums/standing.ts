@@ -1,5 +1,6 @@
+import { sumOf } from '../arithmetic';
 import { plusDays, plusMonths, yearFrom } from '../dates';
-import type { Account, CalendarDate, Ledger, RequiredMinimum } from '../model';
+import type { Account, CalendarDate, Ledger, Money, RequiredMinimum } from '../model';
 import { lawFor, legalPeriod } from './periods';
 import { includesAccount, lastDayOf, minimumPools } from './pools';
 import { type MinimumProgress, MONTHS_TO_MAKE_UP, progressOf } from './progress';
@@ -35,6 +36,21 @@ export function minimumStanding(ledger: Ledger, account: Account, today: Calenda
       latest && !lawFor(account.type)
         ? nextAnniversary(latest.deadline, today)
         : legalPeriod(account.type, today).to,
+  };
+}
+
+/** What is still to take of this account's own figures. An opening total yet to be split may hold some of it. */
+export function stillOwedBy(
+  ledger: Ledger,
+  account: Account,
+  today: CalendarDate,
+): { amount: Money; isCertain: boolean } {
+  const { periods } = minimumStanding(ledger, account, today);
+  return {
+    amount: sumOf(periods, ({ minimums, remaining }) =>
+      Math.min(remaining, minimums.find(({ accountId }) => accountId === account.id)?.amount ?? 0),
+    ),
+    isCertain: periods.every(({ questions }) => questions.length === 0),
   };
 }
 

@@ -32,7 +32,7 @@ export function AccountCard({ account, year, entries }: AccountCardProps): React
         ground="tile"
         figures={[
           { label: `Withdrawn in ${year}`, value: format.money(totalsFrom(account.id, entries).withdrawn) },
-          { label: 'Last updated', value: format.dateSeenFrom(year, account.balanceTypedOn) },
+          { label: 'Balance last typed', value: format.dateSeenFrom(year, account.balanceTypedOn) },
         ]}
       />
     </Tile>

@@ -65,7 +65,6 @@ export function OneAccountScreen({ id, minimumSection }: OneAccountProps): React
             kind="tonal"
             onPress={() => navigation.navigate('UpdateBalances', { accountId: id })}
           />
-          {minimumSection}
         </>
       )}
       {account.archived && (
@@ -74,6 +73,7 @@ export function OneAccountScreen({ id, minimumSection }: OneAccountProps): React
           <Button label="Restore account" icon="rotate-ccw" busy={isSaving} onPress={restore} />
         </>
       )}
+      {minimumSection}
       <AccountWithdrawals accountId={id} year={year} entries={entries} />
       {isActive && (
         <Button

@@ -30,7 +30,7 @@ export function MinimumSection({ accountId }: { accountId: string }): ReactNode 
 
   return (
     <>
-      {(!latest || needsFigure) && (
+      {!account.archived && (!latest || needsFigure) && (
         <Group>
           <Row
             icon="flag"

@@ -15,6 +15,7 @@ import { type Format, useFormat } from '@/providers/FormatProvider';
 import { SPACE } from '@/theme/tokens';
 
 import { accountNames, periodName } from '../wording';
+import { OtherPayers } from './OtherPayers';
 import { SplitNotice } from './SplitNotice';
 
 interface PeriodProgressProps {
@@ -60,6 +61,7 @@ export function PeriodProgress({ accountId, progress }: PeriodProgressProps): Re
           />
         )}
       </Group>
+      {progress.remaining > 0 && <OtherPayers pool={progress} />}
     </>
   );
 }
@@ -77,9 +79,10 @@ function stillToTake({ remaining, deadline, status }: MinimumProgress, format: F
 }
 
 function footnotes(progress: MinimumProgress, accountId: string, format: Format): string[] {
-  const { accounts, takenLate, paidToEarlier } = progress;
+  const { accounts, moved, takenLate, paidToEarlier } = progress;
   const others = accounts.filter(({ id }) => id !== accountId);
   return [
+    moved > 0 && `That includes ${format.money(moved)} moved to another of your accounts.`,
     others.length > 0 &&
       `Together with ${accountNames(others, 'and')}. One person’s IRAs can pay their total from any of them.`,
     paidToEarlier > 0 && `Another ${format.money(paidToEarlier)} went to the minimum before this one.`,

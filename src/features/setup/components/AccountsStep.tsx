@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode, useEffect } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 
 import { AccountFields } from '@/components/ledger/AccountFields';
 import { type AccountsForm, blankAccount } from '@/components/ledger/useAccountsForm';
@@ -19,8 +19,9 @@ export function AccountsStep({ form: { control, getValues, trigger } }: { form: 
   const limit = accountLimit(useEntitlement().isPro);
   const { fields, append, remove } = useFieldArray({ control, name: 'accounts' });
 
-  // The currency may have changed since these amounts were last checked.
-  useEffect(() => void trigger(), [trigger]);
+  const names = JSON.stringify(useWatch({ control, name: 'accounts' }).map(({ name }) => name));
+  // The currency may have changed since the amounts were last checked, and one name can clash with another.
+  useEffect(() => void trigger(), [trigger, names]);
 
   const removeAccount = async (index: number): Promise<void> => {
     const { name, balance, alreadyTaken } = getValues(`accounts.${index}`);
