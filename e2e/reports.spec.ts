@@ -63,7 +63,7 @@ test('notes and account names stay text in both files', async ({ phone }) => {
     note,
     to,
   ]);
-  await expect(report.getByText(`$10.00 from ${from}`)).toBeVisible();
+  await expect(report.getByText(`Jan 31, 2027 (${from})`)).toBeVisible();
   await expect(report.locator('b, script')).toHaveCount(0);
 });
 
@@ -140,6 +140,11 @@ test('a PDF that cannot be shared says so, and can be tried again', async ({ pho
   await expect(phone.dialog('PDF not shared')).toBeVisible();
   await phone.tap('OK');
   await expect(await yearEndPdf(phone)).toHaveTitle('Withdrawals in 2027');
+});
+
+test('Reports says that the tax on an opening total is not known', async ({ phone }) => {
+  await openReports(phone, taxAndMoves);
+  await expect(phone.text(/\$12,000.00 was entered .* or of any tax withheld/)).toBeVisible();
 });
 
 test('Reports shows nothing while Pro has lapsed', async ({ phone }) => {

@@ -5,7 +5,7 @@ import type { Account, CalendarDate, Ledger, Withdrawal, YearPlan } from '../mod
 import { monthlyTotals, type MonthTotal } from '../months';
 import { entriesInPeriod, type OpeningQuestion, openingSpan } from '../withdrawals/openingTotals';
 import { type Totals, totalsOf } from '../withdrawals/totals';
-import { findYearPlan, recordedYears } from '../yearPlan/yearPlans';
+import { confirmedPlan, recordedYears } from '../yearPlan/yearPlans';
 import { isCalendarYear } from './years';
 
 export interface ReportRow extends Withdrawal {
@@ -39,7 +39,7 @@ export function buildReport(ledger: Ledger, period: DateSpan, today: CalendarDat
   if (questions.length > 0) return null;
 
   const rows = entries.map((entry) => reportRow(ledger, entry, period));
-  const plan = isCalendarYear(period) ? findYearPlan(ledger, yearOf(period.from)) : undefined;
+  const plan = isCalendarYear(period) ? confirmedPlan(ledger, yearOf(period.from)) : undefined;
   return {
     period,
     madeOn: today,

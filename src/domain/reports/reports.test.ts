@@ -4,6 +4,7 @@ import { sumOf } from '../arithmetic';
 import { ALL_TIME, yearFrom, yearSpan } from '../dates';
 import { CALENDAR_YEAR, defaultTaxYear, TAX_YEARS, taxYearSpan } from '../taxYears';
 import { withdrawnIn, totalsOf } from '../withdrawals/totals';
+import { monthLines } from './monthLines';
 import { buildReport, splitsOf } from './report';
 import { likeliestReportYear, reportYears, yearName } from './years';
 
@@ -37,6 +38,20 @@ describe('a report', () => {
       totals: { withdrawn: 200_00 },
     });
     expect(reportOn(ledger, yearSpan(2026))).toMatchObject({ plan: null, totals: { withdrawn: 100_00 } });
+  });
+
+  it('has no allowance for a plan left over from a wrong clock', () => {
+    const ledger = changed(changed(takenOn(), '2030-01-01', newYear()), '2026-01-02', newYear());
+    expect(reportOn(ledger, yearSpan(2030)).plan).toBeNull();
+  });
+
+  it('lists a month inside an opening total only for its own entries, and with no running total', () => {
+    const forgotten = withdrawal({ accountId: 'ira', amount: 100_00, date: '2027-02-10' }, 'leave');
+    expect(monthLines(reportOn(changed(taxAndMoves, '2027-12-31', forgotten))).slice(0, 3)).toMatchObject([
+      { span: { to: '2027-02-28' }, cumulative: null },
+      { span: { to: '2027-08-15' }, cumulative: 12_100_00 },
+      { span: { to: '2027-08-31' }, cumulative: 12_100_00, rows: [] },
+    ]);
   });
 
   it('includes both ends of a tax year and nothing beyond', () => {

@@ -26,7 +26,7 @@ it.each([
 
 it.each([
   'Allowance $32,000.00 Withdrawn $14,750.50 Left $17,249.50',
-  'before tax $18,750.50 Less moved to your other accounts, after tax $4,000.00 Withdrawn $14,750.50 Less tax withheld $1,300.00 Reached you $13,450.50',
+  'before tax $18,750.50 Less moved to your other accounts, after tax $4,000.00 Withdrawn $14,750.50 Of which recorded as tax withheld $1,300.00',
   'Rollover IRA IRA 18,500.00 4,000.00 14,500.00 1,300.00',
   'October 2027 5,000.00 4,000.00 1,000.00 1,000.00',
   'Aug 15, 2027 Rollover IRA IRA 12,000.00 Total from Jan 1, 2027 to Aug 15, 2027',
@@ -36,6 +36,18 @@ it.each([
   DISCLAIMER,
 ])('says "%s"', (words) => {
   expect(pdfOf(reportOn(taxAndMoves)).words).toContain(words);
+});
+
+it('says what reached the user only when all the tax is known', () => {
+  expect(pdfOf(reportOn(taxAndMoves)).words).not.toContain('Reached you');
+  const taxed = withSpread(empty, 2, () => ({ taxWithheld: 10_00 }));
+  expect(pdfOf(reportOn(taxed)).words).toContain('Less tax withheld $20.00 Reached you $80.00');
+});
+
+it('gives an opening total its own row, in place of the months that it covers', () => {
+  expect(pdfOf(reportOn(taxAndMoves)).words).toContain(
+    'Of which tax Total from Jan 1, 2027 to Aug 15, 2027 (Rollover IRA) 12,000.00 0.00 12,000.00 0.00 August 2027 0.00',
+  );
 });
 
 it('says nothing of tax or moves where there are none, and says when the year went over', () => {
@@ -55,7 +67,9 @@ it('names a tax year and gives it no allowance', () => {
   expect(name).toBe('evendraw-report-2026-04-06-to-2027-04-05.pdf');
   expect(words).toContain('tax year 2026–27 April 6, 2026 to April 5, 2027');
   expect(words).toContain('Nothing is recorded before January 1, 2027.');
-  expect(words).toContain('Apr 1 to Apr 5, 2027 * 4,000.00');
+  expect(words).toContain(
+    'December 2026 0.00 0.00 Total from Jan 1, 2027 to Apr 5, 2027 (Rollover IRA) 4,000.00 4,000.00',
+  );
   expect(words).not.toMatch(/Allowance |Left|Even pace/);
 });
 

@@ -55,7 +55,6 @@ function summary(report: Report, format: Format): Markup {
     <p>
       ${rows.length === 0 && 'No withdrawals are recorded in this period.'}
       ${allowanceNote(report, format)} ${coverageNote(report, format)}
-      ${totals.opening > 0 && `${format.money(totals.opening)} was entered as already taken, with no record of its dates or of any tax withheld.`}
     </p>
     <p class="note">${DISCLAIMER}</p>
   </section>
@@ -76,7 +75,11 @@ function reconciliation({ totals, hasMoves }: Report, format: Format): Markup {
     line('part', 'Taken out of accounts, before tax', totals.taken),
     line('part', 'Less moved to your other accounts, after tax', totals.moved),
   ];
-  const tax = [line('part', 'Less tax withheld', totals.tax), line('total', 'Reached you', totals.received)];
+  // The tax on an opening total is not known, so neither is what was left after it.
+  const tax =
+    totals.opening > 0
+      ? [line('part', 'Of which recorded as tax withheld', totals.tax)]
+      : [line('part', 'Less tax withheld', totals.tax), line('total', 'Reached you', totals.received)];
 
   return markup`<section>
     <h2>Where the money went</h2>

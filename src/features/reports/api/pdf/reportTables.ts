@@ -1,6 +1,7 @@
 import { accountTypeName } from '@/domain/accounts';
-import { spanInWords } from '@/domain/dateFormat';
+import { openingLabel } from '@/domain/dateFormat';
 import { type DateSpan, dayOf, monthOf, plusDays, yearOf } from '@/domain/dates';
+import { monthLines } from '@/domain/reports/monthLines';
 import { type Report, type ReportRow } from '@/domain/reports/report';
 import { type Totals, totalsOf } from '@/domain/withdrawals/totals';
 import type { Format } from '@/providers/FormatProvider';
@@ -24,31 +25,31 @@ export function accountTable(report: Report, format: Format, paper: Paper): Mark
 }
 
 export function monthTable(report: Report, format: Format, paper: Paper): Markup[] {
-  const openings = report.rows.flatMap(({ covers, amount, account }) =>
-    covers ? `${format.money(amount)} from ${account.name}, ${spanInWords(covers, format.mediumDate)}` : [],
-  );
   return tableSections({
     title: 'Totals by month',
     paper,
-    rows: report.months,
+    rows: monthLines(report),
     columns: [
       {
         title: 'Month',
-        cell: ({ span, rows }) => monthLabel(span, format) + (rows.some((row) => row.covers) ? ' *' : ''),
+        cell: ({ span, opening }) =>
+          opening
+            ? `${openingLabel(span, format.mediumDate)} (${opening.account.name})`
+            : monthLabel(span, format),
         total: 'Total',
         share: 7,
       },
       ...totalColumns(report, format),
       !report.hasMoves && {
         title: 'Running total',
-        cell: (month) => format.amountText(month.cumulative),
+        cell: ({ cumulative }) => (cumulative === null ? '' : format.amountText(cumulative)),
         isAmount: true,
         share: 4,
       },
     ],
     footnote:
-      openings.length > 0 &&
-      markup`<p class="note">* Includes money entered as one total: ${openings.join('; ')}.</p>`,
+      report.totals.opening > 0 &&
+      markup`<p class="note">Money entered as one total is not part of any month’s figure.</p>`,
   });
 }
 
