@@ -69,6 +69,8 @@ test('a subscriber who buys Lifetime is told that the subscription still renews'
   await expect(phone.text('Evendraw Pro is restored.')).toBeVisible();
 
   await phone.tap('Evendraw Pro');
+  await expect(phone.button('Buy')).toBeDisabled();
+  await expect(phone.text('You have this plan.')).toBeVisible();
   await phone.choose('Lifetime');
   await expect(phone.text('Your subscription still renews')).toBeVisible();
   await phone.tap('Buy');

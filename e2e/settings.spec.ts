@@ -94,6 +94,7 @@ test('Delete all data takes the typed word, and leaves only Pro behind', async (
 
   await phone.tab('Settings');
   await phone.tap('Delete all data');
+  await expect(phone.dialog()).toContainText('save a backup first');
   await phone.type('Type DELETE to confirm', 'DELET');
   await expect(phone.button('Delete everything')).toBeDisabled();
   await phone.type('Type DELETE to confirm', 'Delete ');

@@ -120,7 +120,7 @@ test('a backup from last year leads into the new year’s question', async ({ ph
   await expect(phone.dialog('Set your allowance for 2027')).toBeVisible();
   await phone.tap('Confirm');
   await phone.expectFigures({ 'Left this year': '$20,000.00' });
-  await expect(phone.text('Your changes since June 1, 2026 are only on this phone.')).toBeVisible();
+  await expect(phone.text('you could lose your changes since June 1, 2026.')).toBeVisible();
 });
 
 test('a restore never grants Pro', async ({ phone }) => {

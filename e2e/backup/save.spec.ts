@@ -45,7 +45,7 @@ test('a file that cannot be made is reported and not counted', async ({ phone, p
 
 test('"Not now" puts the suggestion away without claiming a backup', async ({ phone }) => {
   await phone.open({ today, ledger: twoYears });
-  await expect(phone.text('Your records are only on this phone.')).toBeVisible();
+  await expect(phone.text('If you lose this phone, you could lose your records.')).toBeVisible();
   await phone.tap('Not now');
   await expect(phone.button('Save a backup')).toBeHidden();
   expect((await storedLedger(phone)).plan).toMatchObject({ lastBackupOn: null, backupDueOn: null });

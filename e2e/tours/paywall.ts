@@ -20,6 +20,7 @@ export async function tour({ phone, open, inspect }) {
   await inspect('pending');
   await phone.useDevPanel('Purchases wait');
   await phone.tap('Evendraw Pro');
+  await inspect('plan-held');
   await phone.choose('Lifetime');
   await phone.tap('Buy');
   await inspect('also-subscribed');

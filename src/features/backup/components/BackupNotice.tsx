@@ -17,7 +17,7 @@ export function BackupNotice(): ReactNode {
   return (
     <Notice
       icon="save"
-      text={`Your ${atRisk} are only on this phone.`}
+      text={`If you lose this phone, you could lose your ${atRisk}.`}
       mainAction={{ label: 'Save a backup', onPress: () => navigation.navigate('Backup') }}
       otherActions={[{ label: 'Not now', onPress: () => save(dismissBackupSuggestion) }]}
     />

@@ -15,7 +15,7 @@ const BENEFITS: Record<NonNullable<Params['wanted']>, { headline: string; line: 
   reports: { headline: 'Be ready for tax time', line: 'Year-end PDF and tax export' },
   reminders: { headline: 'Get a monthly reminder', line: 'Monthly reminders' },
   lock: { headline: 'Lock it with your face', line: 'App lock with a face scan' },
-  plan: { headline: 'Plan each year your way', line: 'Custom base, auto-recalculate' },
+  plan: { headline: 'Plan each year your way', line: 'An allowance set your way, or automatically' },
 };
 
 /** Leads with what the user came for. */

@@ -30,12 +30,18 @@ export function PaywallScreen({ route }: StaticScreenProps<Params>): ReactNode {
   const [preferred, setPreferred] = useState<ProductId>('yearly');
   const product = products?.find(({ id }) => id === preferred) ?? products?.[0];
   const chosen = product?.id ?? preferred;
+  const isHeld = entitlement.isPro && entitlement.productId === chosen;
 
   const checkout = (
     <>
       <OutcomeNotice outcome={outcome} />
-      <Button label="Buy" busy={isBuying} onPress={() => buy(chosen)} />
-      {(product ?? isFetching) && (
+      <Button
+        label="Buy"
+        busy={isBuying}
+        disabledReason={isHeld ? 'You have this plan. Choose another to change it.' : undefined}
+        onPress={() => buy(chosen)}
+      />
+      {!isHeld && (product ?? isFetching) && (
         <Text variant="caption" centred>
           {product ? paymentTerms(product, entitlement) : 'Getting prices from the store…'}
         </Text>

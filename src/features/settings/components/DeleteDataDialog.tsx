@@ -16,6 +16,7 @@ export function DeleteDataDialog({ onClose }: { onClose: () => void }): ReactNod
       <Text>
         Every account, withdrawal and setting will be removed from this phone. This cannot be undone.
       </Text>
+      <Text>To keep a copy, cancel and save a backup first.</Text>
       {isPro && <Text>You keep Evendraw Pro. This does not cancel a subscription.</Text>}
       <TypedDeletion busy={isDeleting} onDelete={deleteData} />
       <Button label="Cancel" kind="quiet" onPress={onClose} />
