@@ -1,3 +1,4 @@
 import { runExpo } from './expoCli';
 
-runExpo(['start dev --web', ...process.argv.slice(2)].join(' '));
+// The preview is served without --web, which stops the server on a machine that cannot open a browser.
+runExpo(['start dev', ...process.argv.slice(2)].join(' '));
