@@ -9,14 +9,14 @@ const SENTENCES = [
     '2027-01-01',
     10_00,
     '2027-01-01',
-    'An even pace is $54.79 by now. You took $44.79 less.',
+    'You have taken $44.79 less than an even pace by today.',
   ],
   [
     'does not call a later date taken',
     '2027-01-01',
     300_00,
     '2027-06-01',
-    'Your total is $245.21 more, counting $300.00 logged for later dates.',
+    'Your total is $245.21 more than an even pace, counting $300.00 logged for later dates.',
   ],
   [
     'says that back on pace is still over',

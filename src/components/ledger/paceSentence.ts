@@ -18,12 +18,11 @@ export function paceSentence(
   const { excess, backOnPaceOn } = paceOn(today, allowance, withdrawn);
   const isOver = withdrawn > allowance;
   const gap =
-    excess === 0 ? 'exactly that' : `${format.money(Math.abs(excess))} ${excess > 0 ? 'more' : 'less'}`;
+    excess === 0 ? 'exactly' : `${format.money(Math.abs(excess))} ${excess > 0 ? 'more' : 'less'} than`;
   return [
-    `An even pace is ${format.money(withdrawn - excess)} by now.`,
     postdated > 0
-      ? `Your total is ${gap}, counting ${format.money(postdated)} logged for later dates.`
-      : `You took ${gap}.`,
+      ? `Your total is ${gap} an even pace, counting ${format.money(postdated)} logged for later dates.`
+      : `You have taken ${gap} an even pace by today.`,
     backOnPaceOn &&
       `If you take nothing more, you are back on pace on ${format.dayAndMonth(backOnPaceOn)}${isOver ? ', though still over the allowance' : ''}.`,
     !backOnPaceOn && isOver && 'Even if you take nothing more, the year ends over the allowance.',
