@@ -46,7 +46,7 @@ it('says what reached the user only when all the tax is known', () => {
 
 it('gives an opening total its own row, in place of the months that it covers', () => {
   expect(pdfOf(reportOn(taxAndMoves)).words).toContain(
-    'Of which tax Total from Jan 1, 2027 to Aug 15, 2027 (Rollover IRA) 12,000.00 0.00 12,000.00 0.00 August 2027 0.00',
+    'Of which tax Total from Jan 1, 2027 to Aug 15, 2027 (Rollover IRA) 12,000.00 0.00 12,000.00 Not known August 2027 0.00',
   );
 });
 

@@ -87,7 +87,10 @@ function totalColumns(
 ): (Column<{ rows: ReportRow[] }> | false)[] {
   const column = (title: string, figure: keyof Totals): Column<{ rows: ReportRow[] }> => ({
     title,
-    cell: ({ rows }) => format.amountText(totalsOf(rows)[figure]),
+    cell: ({ rows }) =>
+      figure === 'tax' && rows.length > 0 && rows.every((row) => row.covers)
+        ? 'Not known'
+        : format.amountText(totalsOf(rows)[figure]),
     total: format.amountText(totals[figure]),
     isAmount: true,
     share: 4,
