@@ -12,13 +12,13 @@ const first = withdrawalDraft({ amount: 5_000_00, date: '2027-10-15' });
 const monthly = [withdrawal(first), startRegular('monthly', first, 'month')];
 
 async function logLastYears(phone) {
-  await expect(phone.text('2 regular withdrawals from before 2028 still to log')).toBeVisible();
   await phone.tap('Review');
   await phone.tap('Log 2 withdrawals');
 }
 
 test('last year’s regular withdrawals can be logged before the allowance is set', async ({ phone }) => {
   await phone.open({ today, ledger: lastYear(...monthly), pro: true });
+  await expect(phone.text('2 regular withdrawals from before 2028 still to log')).toBeVisible();
   await logLastYears(phone);
   await phone.expectFigures({ '4% of $485,000.00 is': '$19,400.00' });
   await expect(phone.button('Review')).toBeHidden();

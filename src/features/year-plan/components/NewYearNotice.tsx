@@ -6,12 +6,9 @@ import { useYearPlan } from '@/components/ledger/useYearPlan';
 import { Notice } from '@/components/ui/Notice';
 import type { CalendarDate } from '@/domain/model';
 import { acceptRolloverBalances, baseProblem } from '@/domain/yearPlan/changes';
-import { dueBefore } from '@/domain/yearPlan/rollover';
-import { useAccess } from '@/providers/EntitlementProvider';
 import { useFormat } from '@/providers/FormatProvider';
 
 import { useCorrectBase } from '../hooks/useCorrectBase';
-import { UnloggedNotice } from './UnloggedNotice';
 
 /** After a silent rollover: what the allowance was worked out from, and a way to change that. */
 export function NewYearNotice({ balancesOn }: { balancesOn: CalendarDate }): ReactNode {
@@ -20,7 +17,6 @@ export function NewYearNotice({ balancesOn }: { balancesOn: CalendarDate }): Rea
   const { base, correct } = useCorrectBase();
   const format = useFormat();
   const plan = useYearPlan();
-  const unlogged = dueBefore(plan.year, useAccess()).length;
   const haveChanged = base !== plan.base && !baseProblem(base);
   const update = { label: 'Update balances', onPress: () => navigation.navigate('UpdateBalances', {}) };
   const keep = { label: 'Keep it', onPress: () => save(acceptRolloverBalances) };
@@ -32,15 +28,6 @@ export function NewYearNotice({ balancesOn }: { balancesOn: CalendarDate }): Rea
         text={`Your ${plan.year} allowance is again ${format.percent(plan.rate)} of ${format.money(plan.base)}, with nothing added for inflation.`}
         mainAction={{ label: 'Change amount', onPress: () => navigation.navigate('PlanBase') }}
         otherActions={[keep]}
-      />
-    );
-  }
-  if (unlogged > 0) {
-    return (
-      <UnloggedNotice
-        count={unlogged}
-        year={plan.year}
-        onReview={() => navigation.navigate('DueWithdrawals')}
       />
     );
   }
