@@ -61,3 +61,9 @@ test('a later year with no plan has totals and no pace', () => {
   expect(progress).toMatchObject({ allowance: null, withdrawn: 700_00, postdated: 700_00, taken: [] });
   expect(progress.expected.at(-1)).toEqual({ date: '2028-12-31', total: 700_00 });
 });
+
+test('a plan left by a wrong clock sets no allowance', () => {
+  const premature = { ...start.yearPlans[0], year: 2030, status: 'closed', unconfirmed: true };
+  const ledger = { ...start, yearPlans: [...start.yearPlans, premature] };
+  expect(yearProgress(ledger, [], 2030, '2027-06-01').allowance).toBeNull();
+});

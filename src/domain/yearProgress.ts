@@ -5,7 +5,7 @@ import { monthlyTotals } from './months';
 import { paceOn, type PaceStatus } from './pace';
 import { plannedIn } from './regulars/schedule';
 import { countedAmount, withdrawalsIn } from './withdrawals/totals';
-import { findYearPlan } from './yearPlan/yearPlans';
+import { confirmedPlan } from './yearPlan/yearPlans';
 
 export interface MonthProgress {
   month: number;
@@ -50,7 +50,7 @@ export function yearProgress(
   today: CalendarDate,
 ): YearProgress {
   const whole = yearSpan(year);
-  const allowance = findYearPlan(ledger, year)?.allowance ?? null;
+  const allowance = confirmedPlan(ledger, year)?.allowance ?? null;
   const entries = withdrawalsIn(ledger, whole);
   const openings = entries.filter((entry) => entry.opening !== null);
   const dated = entries.filter((entry) => entry.opening === null);
