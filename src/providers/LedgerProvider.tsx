@@ -56,9 +56,10 @@ export function LedgerProvider({ children }: PropsWithChildren): ReactNode {
         current?.status === 'ready' ? current : save(createLedger(answers, thisMoment())),
       ),
     change: async (change) => {
-      const { before, after } = await write(async (current) =>
-        save(applyChange(readyLedger(current), change, thisMoment())),
-      );
+      const { before, after } = await write(async (current) => {
+        const ledger = applyChange(readyLedger(current), change, thisMoment());
+        return ledger === readyLedger(current) ? { status: 'ready', ledger } : save(ledger);
+      });
       return { before: readyLedger(before), after: readyLedger(after) };
     },
     replace: (ledger) => write(() => store.replace(ledger).then(() => ({ status: 'ready', ledger }))),
