@@ -1,5 +1,5 @@
+import { typeBalance } from '../src/domain/accounts';
 import { startRegular } from '../src/domain/regulars/changes';
-import { shiftBase } from '../src/domain/yearPlan/changes';
 import { changed, ledgerWith, newYear, withdrawal, withdrawalDraft } from '../test/ledgers';
 import { expect, test } from './support/test';
 
@@ -64,7 +64,7 @@ test('Pace shows what is planned or postdated, and where the year will end', asy
 });
 
 test('an allowance of zero still draws', async ({ phone, page }) => {
-  await openPace(phone, thisYear(shiftBase(-300_000_00)));
+  await openPace(phone, changed(begunOn('2026-01-01'), today, typeBalance('savings', 0), newYear()));
   await expect(page.getByRole('img', { name: /^Chart of/ })).toHaveCount(2);
   await phone.expectFigures({ Allowance: '$0.00', Left: '$0.00' });
 });
