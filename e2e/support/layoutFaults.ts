@@ -72,12 +72,8 @@ export function layoutFaults(): string[] {
     const { width, height } = control.getBoundingClientRect();
     if (Math.round(Math.min(width, height)) < 48)
       faults.add(`${quote(control)} is only ${width} by ${height}`);
-    if (
-      control.tagName === 'INPUT' &&
-      control.inputMode === 'decimal' &&
-      control.scrollWidth > control.clientWidth + 1
-    ) {
-      faults.add(`${quote(control)} cuts off its amount`);
+    if (control.tagName === 'INPUT' && control.scrollWidth > control.clientWidth + 1) {
+      faults.add(`${quote(control)} cuts off its text`);
     }
     const reach = (ancestors(control.parentElement).find(scrolls) ?? control).getBoundingClientRect();
     const floor =

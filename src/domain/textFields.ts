@@ -12,6 +12,8 @@ function textUpTo(limit: number): z.ZodEffects<z.ZodString> {
     );
 }
 
-export const nameField = textUpTo(MAX_NAME_LENGTH).refine((name) => name !== '', 'Enter a name.');
+export const nameField = textUpTo(MAX_NAME_LENGTH)
+  .refine((name) => name !== '', 'Enter a name.')
+  .transform((name) => name.replace(/\s+/g, ' '));
 
 export const noteField = textUpTo(MAX_NOTE_LENGTH).transform((note) => note || null);

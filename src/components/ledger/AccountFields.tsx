@@ -42,6 +42,7 @@ export function AccountFields({ control, index, isNew }: AccountFieldsProps): Re
         control={control}
         name={`accounts.${index}.name`}
         label="Account name"
+        multiline
         autoCapitalize="words"
         autoCorrect={false}
         onTyped={isNew && !isTypePicked ? (name) => type.onChange(typeNamedIn(name)) : undefined}

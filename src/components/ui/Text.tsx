@@ -37,11 +37,9 @@ export function Text({
   const { ground, lineWidth } = useSurface();
   const wanted = typeStyle(variant, textScale, maxSize);
   const text = typeof children === 'string' ? children : '';
-  const isOneWord = !text.includes(' ');
-  const sizeOnOneLine = isOneWord || oneLine ? lineWidth / widthInEms(text) : 0;
-  const staysOnOneLine = isOneWord || sizeOnOneLine >= wanted.fontSize * MOST_SHRINKAGE;
-  const type = staysOnOneLine
-    ? typeStyle(variant, textScale, Math.min(wanted.fontSize, sizeOnOneLine))
+  const shrinksWhole = oneLine || !text.includes(' ');
+  const type = shrinksWhole
+    ? typeStyle(variant, textScale, fittedSize(text, wanted.fontSize, lineWidth))
     : wanted;
   return (
     <NativeText
@@ -51,9 +49,17 @@ export function Text({
       style={[type, { color: ground[tone], textAlign: centred ? 'center' : 'left', flexShrink: 1 }, style]}
       {...rest}
     >
-      {staysOnOneLine ? children : withWideWordsShrunk(text, type.fontSize, lineWidth)}
+      {shrinksWhole ? children : withWideWordsShrunk(text, type.fontSize, lineWidth)}
     </NativeText>
   );
+}
+
+/** The size that keeps a phrase on one line or, if that is too small, keeps each of its words whole. */
+function fittedSize(text: string, fontSize: number, lineWidth: number): number {
+  const toFit = (parts: string[]): number =>
+    Math.min(fontSize, lineWidth / Math.max(...parts.map(widthInEms)));
+  const onOneLine = toFit([text]);
+  return onOneLine >= fontSize * MOST_SHRINKAGE ? onOneLine : toFit(text.split(' '));
 }
 
 function withWideWordsShrunk(text: string, fontSize: number, lineWidth: number): ReactNode {

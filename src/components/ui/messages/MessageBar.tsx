@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useTheme } from '@/providers/ThemeProvider';
 import { SPACE } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
@@ -15,10 +16,11 @@ const LARGEST_TEXT = 22;
 
 /** It takes its own room at the foot of the screen, so it covers nothing. */
 export function MessageBar({ message: { text, action } }: { message: Message }): ReactNode {
+  const { isCramped } = useTheme();
   const showMessage = useShowMessage();
   return (
     <Tile ground="inset" padding={SPACE.sm} style={styles.bar}>
-      <Text variant="caption" maxSize={LARGEST_TEXT} style={styles.text}>
+      <Text variant="caption" maxSize={LARGEST_TEXT} style={[styles.text, isCramped && styles.fullLine]}>
         {text}
       </Text>
       <Spread style={styles.actions}>
@@ -38,5 +40,6 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
   },
   text: { flexGrow: 1, flexShrink: 0, flexBasis: 190, paddingLeft: SPACE.sm },
+  fullLine: { flexBasis: '100%' },
   actions: { columnGap: 0 },
 });

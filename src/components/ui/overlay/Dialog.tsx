@@ -10,6 +10,8 @@ import { Surface } from '../Surface';
 import { FocusedTitle } from './FocusedTitle';
 import { Overlay, type OverlayProps } from './Overlay';
 
+const EDGE = 1;
+
 const sideMargin = ({ isCramped }: Theme): number => (isCramped ? SPACE.xs : SPACE.lg);
 
 export function Dialog({ title, onClose, children }: PropsWithChildren<OverlayProps>): ReactNode {
@@ -21,7 +23,7 @@ export function Dialog({ title, onClose, children }: PropsWithChildren<OverlayPr
       <KeyboardAvoidingView behavior="padding" style={styles.centre}>
         <View style={[styles.card, { marginTop: top + SPACE.sm, marginBottom: bottom + SPACE.sm }]}>
           <ScrollArea contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-            <Surface narrowerBy={2 * sideMargin(theme)}>
+            <Surface narrowerBy={2 * (sideMargin(theme) + EDGE)}>
               <FocusedTitle title={title} />
               {children}
             </Surface>
@@ -39,6 +41,9 @@ const createStyles = (theme: Theme) =>
       flexShrink: 1,
       width: theme.width - 2 * sideMargin(theme),
       borderRadius: CORNER.hero,
+      // In the dark, the scrim alone does not show where the dialog ends.
+      borderWidth: EDGE,
+      borderColor: theme.palette.outline,
       overflow: 'hidden',
       backgroundColor: theme.palette.page.fill,
     },

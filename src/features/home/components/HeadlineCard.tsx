@@ -35,7 +35,9 @@ export function HeadlineCard({ allowance, withdrawn, left }: YearFigures): React
     <Tile ground={isOver ? 'danger' : 'hero'} padding={isCramped ? SPACE.lg : SPACE.xl} style={styles.card}>
       <View>
         <Spread>
-          <Text aria-hidden>{LABEL}</Text>
+          <Text aria-hidden oneLine>
+            {LABEL}
+          </Text>
           {!isCramped && <PaceBadge status={pace.status} />}
         </Spread>
         <View accessible role="group" aria-label={`${LABEL}, ${headline}`}>
