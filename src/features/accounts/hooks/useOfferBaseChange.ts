@@ -7,7 +7,7 @@ import { useFormat } from '@/providers/FormatProvider';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useToday } from '@/providers/TodayProvider';
 
-type Offer = (account: Pick<Account, 'id' | 'name' | 'balance'>, event: 'added' | 'removed') => Promise<void>;
+type Offer = (account: Pick<Account, 'name' | 'balance'>, event: 'added' | 'removed') => Promise<void>;
 
 /** Offers to move this year's base by the balance of an account that came or went. */
 export function useOfferBaseChange(): Offer {
@@ -17,8 +17,8 @@ export function useOfferBaseChange(): Offer {
   const ledger = useLedger();
   const today = useToday();
 
-  return async ({ id, name, balance }, event) => {
-    const base = shiftOffer(ledger, today, id, event === 'added' ? balance : -balance);
+  return async ({ name, balance }, event) => {
+    const base = shiftOffer(ledger, today, event === 'added' ? balance : -balance);
     if (base === undefined) return;
 
     const shareOf = (savings: Money): string => `${format.percent(plan.rate)} of ${format.money(savings)}`;
