@@ -17,7 +17,8 @@ async function logLastYears(phone) {
 }
 
 test('last year’s regular withdrawals can be logged before the allowance is set', async ({ phone }) => {
-  await phone.open({ today, ledger: lastYear(...monthly), pro: true });
+  // January's is due too, and must not come off the new year's savings.
+  await phone.open({ today: '2028-01-31', ledger: lastYear(...monthly), pro: true });
   await expect(phone.text('2 regular withdrawals from before 2028 still to log')).toBeVisible();
   await logLastYears(phone);
   await phone.expectFigures({ '4% of $485,000.00 is': '$19,400.00' });

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { RegularWithdrawal } from '@/domain/model';
+import type { CalendarDate, RegularWithdrawal } from '@/domain/model';
 
 export type TabRoutes = {
   Home: undefined;
@@ -21,7 +21,8 @@ declare global {
       /** A saved entry, a regular withdrawal's next due date, or a new entry from an optional account. */
       LogWithdrawal: { id?: string; regularId?: string; accountId?: string };
       Withdrawals: { year?: number; month?: number; accountId?: string };
-      DueWithdrawals: undefined;
+      /** Those due by today, or by an earlier day. */
+      DueWithdrawals: { until?: CalendarDate };
       Regulars: undefined;
       EditRegular: { regular: RegularWithdrawal; isNew?: boolean };
       OneAccount: { id: string };

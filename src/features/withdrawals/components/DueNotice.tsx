@@ -27,7 +27,7 @@ export function DueNotice({ due }: { due: Occurrence[] }): ReactNode {
       <Notice
         icon="repeat"
         text={`${due.length} regular withdrawals are not logged yet, ${total} in all.`}
-        mainAction={{ label: 'Review', onPress: () => navigation.navigate('DueWithdrawals') }}
+        mainAction={{ label: 'Review', onPress: () => navigation.navigate('DueWithdrawals', {}) }}
       />
     );
   }

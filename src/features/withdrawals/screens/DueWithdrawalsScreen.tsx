@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -23,12 +23,14 @@ import { accountsOf } from '../wording';
 const keyOf = ({ regular, date }: Occurrence): string => `${regular.id} ${date}`;
 
 /** Missed regular withdrawals, reviewed together. */
-export function DueWithdrawalsScreen(): ReactNode {
+export function DueWithdrawalsScreen({
+  route,
+}: StaticScreenProps<ReactNavigation.RootParamList['DueWithdrawals']>): ReactNode {
   const navigation = useNavigation();
   const ledger = useLedger();
   const format = useFormat();
   const today = useToday();
-  const due = occurrencesUntil(useAccess().regulars, today);
+  const due = occurrencesUntil(useAccess().regulars, route.params.until ?? today);
   const { settle, isSaving } = useSettleDue();
   const [skipped, setSkipped] = useState<string[]>([]);
 

@@ -12,6 +12,7 @@ import { Dialog } from '@/components/ui/overlay/Dialog';
 import { Text } from '@/components/ui/Text';
 import { useTask } from '@/components/ui/useTask';
 import { inOrder } from '@/domain/change';
+import { yearSpan } from '@/domain/dates';
 import { rememberBaseChoice } from '@/domain/yearPlan/changes';
 import { dueBefore, precedingPlan, proposedPlan, startYear } from '@/domain/yearPlan/rollover';
 import { useAccess } from '@/providers/EntitlementProvider';
@@ -68,7 +69,11 @@ export function NewYearDialog({ onSaveFailed, onPostpone }: NewYearDialogProps):
         />
       )}
       {unlogged > 0 && (
-        <UnloggedNotice count={unlogged} year={year} onReview={() => navigation.navigate('DueWithdrawals')} />
+        <UnloggedNotice
+          count={unlogged}
+          year={year}
+          onReview={() => navigation.navigate('DueWithdrawals', { until: yearSpan(year - 1).to })}
+        />
       )}
       {plan?.base === 0 && (
         <Notice
