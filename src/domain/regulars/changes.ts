@@ -10,12 +10,12 @@ import { nextDueDate, type Occurrence, repeatDate } from './schedule';
 const ALREADY_SETTLED =
   'That date is already logged, skipped or part of what you had already taken. Choose a later next date.';
 
-/** Repeats a logged withdrawal, from after the last date that the records already hold. It starts only once. */
+/** Repeats a logged withdrawal, from the first date that the records do not hold. It starts only once. */
 export function startRegular(id: string, first: WithdrawalDraft, frequency: Frequency): LedgerChange {
   return (ledger, { today }) => {
     if (ledger.regulars.some((regular) => regular.id === id)) return ledger;
     const fromFirst = { id, ...paymentOf(first), frequency, startDate: first.date, settledCount: 1 };
-    const regular = { ...fromFirst, settledCount: 1 + datesAlreadyLogged(ledger, fromFirst, today) };
+    const regular = { ...fromFirst, settledCount: 1 + datesAlreadyLogged(ledger, fromFirst) };
     requireRecent(nextDueDate(regular), today);
     return withRegular(ledger, regular);
   };
@@ -32,7 +32,7 @@ export function scheduleRegular(
     if (!isCalendarDate(nextDate)) throw new Refusal('Choose a next date no later than 2199.');
     requireRecent(nextDate, today);
     const regular = { id, ...paymentOf(payment), frequency, startDate: nextDate, settledCount: 0 };
-    if (datesAlreadyLogged(ledger, regular, today) > 0) throw new Refusal(ALREADY_SETTLED);
+    if (datesAlreadyLogged(ledger, regular) > 0) throw new Refusal(ALREADY_SETTLED);
     return withRegular(ledger, regular);
   };
 }

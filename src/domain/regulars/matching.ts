@@ -2,7 +2,7 @@ import { type DateSpan, daysBetween, isWithin, plusDays } from '../dates';
 import type { CalendarDate, Ledger, PaymentDetails, RegularWithdrawal, Withdrawal } from '../model';
 import { openingTotalAround } from '../withdrawals/openingTotals';
 import { withdrawalsIn } from '../withdrawals/totals';
-import { nextDueDate, type Occurrence, occurrencesUntil, repeatDate } from './schedule';
+import { nextDueDate, type Occurrence, repeatDate } from './schedule';
 
 // An entry stores no link to a regular withdrawal, so the two are matched by payment and date.
 
@@ -40,17 +40,13 @@ export function entryLike(ledger: Ledger, { regular, date }: Occurrence): Withdr
   return withdrawalsIn(ledger, around(date)).find((entry) => !entry.opening && isSamePayment(regular, entry));
 }
 
-/** How many unsettled dates to pass to get beyond those that an entry or an opening total already holds. */
-export function datesAlreadyLogged(ledger: Ledger, regular: RegularWithdrawal, today: CalendarDate): number {
-  const soFar = occurrencesUntil([regular], around(today).to).length;
-  let passed = 0;
-  // Beyond today only an unbroken run counts, so one far-off entry does not cancel the months before it.
-  for (let count = 0; count < soFar || count === passed; count++) {
+/** How many of the next dates, in an unbroken run, an entry or an opening total already holds. */
+export function datesAlreadyLogged(ledger: Ledger, regular: RegularWithdrawal): number {
+  for (let count = 0; ; count++) {
     const date = repeatDate(regular.startDate, regular.frequency, regular.settledCount + count);
-    if (entryLike(ledger, { regular, date }) ?? openingTotalAround(ledger, { ...regular, date }))
-      passed = count + 1;
+    if (!entryLike(ledger, { regular, date }) && !openingTotalAround(ledger, { ...regular, date }))
+      return count;
   }
-  return passed;
 }
 
 export function isSamePayment(a: PaymentDetails, b: PaymentDetails): boolean {
