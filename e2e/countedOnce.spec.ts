@@ -1,4 +1,5 @@
 import { startRegular } from '../src/domain/regulars/changes';
+import { takeOutOfOpeningTotal } from '../src/domain/withdrawals/openingTotals';
 import { changed, ledgerWith, withdrawal, withdrawalDraft } from '../test/ledgers';
 import { withdraw } from './households/steps';
 import { expect, test } from './support/test';
@@ -79,4 +80,32 @@ test('an entry that is part of the opening total comes out of it and leaves the 
   await phone.expectFigures({ Withdrawn: '$12,000.00', 'Already planned': '$6,000.00' });
   await phone.tab('Accounts');
   await phone.expectFigures({ Savings: '$500,000.00' });
+});
+
+test('mending or deleting a part of the opening total gives the difference back to it', async ({ phone }) => {
+  const today = '2027-08-16';
+  const part = withdrawalDraft({ amount: 5_100_00, date: '2027-08-01' });
+  const start = ledgerWith({ today, accounts: [{ alreadyTaken: 12_000_00 }] });
+  await phone.open({
+    today,
+    ledger: changed(start, today, withdrawal(part, 'leave'), takeOutOfOpeningTotal(part)),
+  });
+  await phone.tap('Savings, $5,100.00');
+  await phone.type('Amount', '1500');
+  await phone.tap('Save');
+  await phone.tap('Yes, it is part of that, That total goes to $10,500.00');
+  await phone.tap('Savings, $1,500.00');
+  await phone.tap('Delete');
+  await phone.dialog().getByRole('button', { name: 'Delete' }).click();
+  await phone.tap('Yes, it is part of that, That total goes to $12,000.00');
+  await phone.expectFigures({ 'Left this year': '$8,000.00', Savings: '$12,000.00' });
+});
+
+test('changing a due date that was typed by hand asks first', async ({ phone }) => {
+  const today = '2027-04-01';
+  await phone.open({ today, ledger: changed(ledger, today, withdrawal({ amount: 1_500_00, date: today })) });
+  await phone.tap('Change');
+  await phone.tap('Save');
+  await phone.tap('Yes, skip that one');
+  await phone.expectFigures({ Withdrawn: '$3,000.00', 'Already planned': '$12,000.00' });
 });

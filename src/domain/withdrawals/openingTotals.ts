@@ -10,7 +10,7 @@ export interface OpeningQuestion {
   since: CalendarDate;
 }
 
-type Part = Pick<Withdrawal, 'accountId' | 'amount' | 'date'>;
+export type OpeningPart = Pick<Withdrawal, 'accountId' | 'amount' | 'date'>;
 
 interface PeriodEntries {
   /** Oldest first. An opening total that the period splits has only the part that falls inside. */
@@ -54,15 +54,28 @@ export function addOpeningTotal(accountId: string, amount: Money): LedgerChange 
 /** The opening total that may already hold this: its account's, covering its date, and no smaller. */
 export function openingTotalAround(
   ledger: Ledger,
-  { accountId, amount, date }: Part,
+  { accountId, amount, date }: OpeningPart,
 ): Withdrawal | undefined {
   return ledger.withdrawals[yearOf(date)]?.find(
     (entry) => entry.opening && entry.accountId === accountId && entry.date >= date && entry.amount >= amount,
   );
 }
 
+/** What putting `draft` in place of `saved` may take out of opening totals or, where negative, give back to them. */
+export function partsOfOpeningTotals(ledger: Ledger, saved?: Withdrawal, draft?: OpeningPart): OpeningPart[] {
+  if (saved?.opening) return [];
+  const [was, now] = [saved, draft].map((part) => part && openingTotalAround(ledger, { ...part, amount: 0 }));
+  // An entry that came off the balance was extra to the total.
+  const givenBack = saved && !saved.debited ? { ...saved, amount: -saved.amount } : undefined;
+  const parts =
+    was && was === now
+      ? [givenBack && draft && { ...draft, amount: draft.amount + givenBack.amount }]
+      : [givenBack, draft];
+  return parts.flatMap((part) => (part && part.amount !== 0 && openingTotalAround(ledger, part) ? part : []));
+}
+
 /** Reduces an opening total by a part that now has its own entry. A total with nothing left goes. */
-export function takeOutOfOpeningTotal(part: Part): LedgerChange {
+export function takeOutOfOpeningTotal(part: OpeningPart): LedgerChange {
   return (ledger, { now }) => {
     const entry = openingTotalAround(ledger, part);
     if (!entry?.opening) throw new Refusal(TOTAL_GONE);

@@ -1,6 +1,6 @@
 import { useSave } from '@/components/ledger/useSave';
 import { useAsk } from '@/components/ui/overlay/QuestionHost';
-import { inOrder } from '@/domain/change';
+import { inOrder, type LedgerChange } from '@/domain/change';
 import type { PaymentDetails } from '@/domain/model';
 import {
   changeLaterOnes,
@@ -9,7 +9,12 @@ import {
   startRegular,
   stopRegular,
 } from '@/domain/regulars/changes';
-import { balancesInDoubt, deleteWithdrawal, saveWithdrawal } from '@/domain/withdrawals/changes';
+import {
+  balancesInDoubt,
+  deleteWithdrawal,
+  saveWithdrawal,
+  type WithdrawalDraft,
+} from '@/domain/withdrawals/changes';
 import { takeOutOfOpeningTotal } from '@/domain/withdrawals/openingTotals';
 import { useFormat } from '@/providers/FormatProvider';
 import { useLedger } from '@/providers/LedgerProvider';
@@ -30,10 +35,10 @@ interface WithdrawalActions {
 }
 
 export function useWithdrawalActions(subject: FormSubject): WithdrawalActions {
-  const { start, saved, repeatsAs } = subject;
+  const { start, saved, occurrence, repeatsAs } = subject;
   const { save, isSaving } = useSave();
   const { askIfSpending, askIfHidden, askIfInOpeningTotal, askAboutBalances } = useWithdrawalQuestions();
-  const { askIfRegular, askAboutLaterOnes } = useRegularQuestions();
+  const { askIfLogged, askIfRegular, askAboutLaterOnes } = useRegularQuestions();
   const { newId } = useServices();
   const ask = useAsk();
   const ledger = useLedger();
@@ -41,23 +46,36 @@ export function useWithdrawalActions(subject: FormSubject): WithdrawalActions {
   const today = useToday();
   const describe = (payment: PaymentDetails): string => paymentInWords(payment, ledger, format);
 
+  /** Asks what the entry does to opening totals and balances, and gives the change that saves or, with no draft, deletes it. */
+  const askHowItCounts = async (draft?: WithdrawalDraft): Promise<LedgerChange | undefined> => {
+    const parts = await askIfInOpeningTotal(draft, saved);
+    if (!parts) return undefined;
+    const answer = parts.some((part) => part.amount > 0)
+      ? 'leave'
+      : await askAboutBalances(balancesInDoubt(ledger, today, start.id, draft), saved ? 'change' : 'new');
+    if (!answer) return undefined;
+    const entry = draft ? saveWithdrawal(draft, answer) : deleteWithdrawal(start.id, answer);
+    return inOrder(entry, ...parts.map(takeOutOfOpeningTotal));
+  };
+
   const submit = async ({ repeat, ...answers }: PaymentAnswers): Promise<boolean> => {
+    if (occurrence) {
+      const toLog = await askIfLogged([occurrence]);
+      if (!toLog) return false;
+      if (toLog.length === 0)
+        return save(skipOccurrence(occurrence), { message: 'Skipped 1 withdrawal.', undoable: true });
+    }
     const typed = await askIfSpending({ ...answers, id: start.id }, start);
     if (!typed || !(await askIfHidden([typed.date], 'Change the date'))) return false;
     const due = await askIfRegular(typed, subject);
     if (due === undefined) return false;
-    const draft = due && !subject.occurrence ? filledFrom(due.regular, typed) : typed;
+    const draft = due && !occurrence ? filledFrom(due.regular, typed) : typed;
     const changesLaterOnes = !due && (await askAboutLaterOnes(draft, subject));
     if (changesLaterOnes === undefined) return false;
-    const isInTotal = await askIfInOpeningTotal(draft, saved);
-    if (isInTotal === undefined) return false;
-    const answer = isInTotal
-      ? 'leave'
-      : await askAboutBalances(balancesInDoubt(ledger, today, draft.id, draft), saved ? 'change' : 'new');
-    if (!answer) return false;
+    const posting = await askHowItCounts(draft);
+    if (!posting) return false;
 
-    const changes = [saveWithdrawal(draft, answer)];
-    if (isInTotal) changes.push(takeOutOfOpeningTotal(draft));
+    const changes = [posting];
     if (due) changes.push(skipOccurrence(due));
     if (changesLaterOnes && repeatsAs) changes.push(changeLaterOnes(repeatsAs.id, draft));
     if (repeat && repeat !== due?.regular.frequency) {
@@ -82,9 +100,8 @@ export function useWithdrawalActions(subject: FormSubject): WithdrawalActions {
           ]
         : [{ value: 'delete', label: 'Delete', kind: 'danger' }],
     });
-    const answer = choice && (await askAboutBalances(balancesInDoubt(ledger, today, start.id), 'change'));
-    if (!answer) return false;
-    const deletion = deleteWithdrawal(start.id, answer);
+    const deletion = choice && (await askHowItCounts());
+    if (!deletion) return false;
     return save(choice === 'stop' && repeatsAs ? inOrder(deletion, stopRegular(repeatsAs.id)) : deletion, {
       message: `Deleted ${describe(start)}.`,
       undoable: true,

@@ -5,7 +5,12 @@ import { isWithin, yearOf } from '@/domain/dates';
 import type { CalendarDate, Money, PaymentDetails, Withdrawal } from '@/domain/model';
 import type { BalanceAnswer } from '@/domain/withdrawals/balanceEffects';
 import type { BalanceDoubt, WithdrawalDraft } from '@/domain/withdrawals/changes';
-import { openingSpan, openingTotalAround } from '@/domain/withdrawals/openingTotals';
+import {
+  type OpeningPart,
+  openingSpan,
+  openingTotalAround,
+  partsOfOpeningTotals,
+} from '@/domain/withdrawals/openingTotals';
 import { useAccess } from '@/providers/EntitlementProvider';
 import { useFormat } from '@/providers/FormatProvider';
 import { useLedger } from '@/providers/LedgerProvider';
@@ -17,7 +22,8 @@ interface WithdrawalQuestions {
     earlier: PaymentDetails,
   ) => Promise<Entry | undefined>;
   askIfHidden: (dates: CalendarDate[], cancelLabel?: string) => Promise<true | undefined>;
-  askIfInOpeningTotal: (draft: WithdrawalDraft, saved?: Withdrawal) => Promise<boolean | undefined>;
+  /** The parts to take out of opening totals. There is no draft when the entry is being deleted. */
+  askIfInOpeningTotal: (draft?: WithdrawalDraft, saved?: Withdrawal) => Promise<OpeningPart[] | undefined>;
   askAboutBalances: (doubts: BalanceDoubt[], subject: 'new' | 'change') => Promise<BalanceAnswer | undefined>;
 }
 
@@ -83,20 +89,28 @@ export function useWithdrawalQuestions(): WithdrawalQuestions {
     },
 
     async askIfInOpeningTotal(draft, saved) {
-      const total = openingTotalAround(ledger, draft);
-      if (!total || saved?.opening) return false;
-      const covered = openingSpan(total);
-      if (saved?.accountId === total.accountId && isWithin(saved.date, covered)) return false;
+      const parts = partsOfOpeningTotals(ledger, saved, draft);
+      const totals = parts.flatMap((part) => {
+        const total = openingTotalAround(ledger, part);
+        return total
+          ? { total, name: requireAccount(ledger, total.accountId).name, after: total.amount - part.amount }
+          : [];
+      });
+      if (totals.length === 0) return [];
+      const standing = totals.map(
+        ({ total, name }) =>
+          `${name} has a total of ${format.money(total.amount)} taken from ${spanInWords(openingSpan(total), format.dayAndMonth)}.`,
+      );
+      const results = totals.map(
+        ({ name, after }) =>
+          `${totals.length > 1 ? `The total for ${name}` : 'That total'} goes to ${format.money(after)}`,
+      );
       return ask({
         title: 'Is it part of what you had already taken?',
-        text: `${requireAccount(ledger, total.accountId).name} has a total of ${format.money(total.amount)} taken from ${spanInWords(covered, format.dayAndMonth)}.`,
+        text: standing.join(' '),
         answers: [
-          {
-            value: true,
-            label: 'Yes, it is part of that',
-            detail: `That total goes to ${format.money(total.amount - draft.amount)}`,
-          },
-          { value: false, label: 'No, it is extra', detail: 'It counts on top', kind: 'tonal' },
+          { value: parts, label: 'Yes, it is part of that', detail: results.join('. ') },
+          { value: [], label: 'No, it is extra', detail: 'The total stays as it is', kind: 'tonal' },
         ],
       });
     },
