@@ -3,16 +3,18 @@ import { expect, test } from './support/test';
 
 const today = '2027-03-01';
 
-/** Taps the same spot again as soon as something else has appeared there, with the app's timers held still. */
+/** Taps the same spot again as soon as something else has appeared there, and again a moment later. */
 async function doubleTap(phone, label, appeared) {
   const { x, y, width, height } = await phone.button(label).boundingBox();
   const position = { x: width * 0.72, y: height / 2 };
+  const tapSpot = () => phone.page.mouse.click(x + position.x, y + position.y);
   await phone.button(label).hover({ position });
   await phone.page.clock.pauseAt(await phone.page.evaluate(() => Date.now() + 5000));
-  await phone.page.mouse.click(x + position.x, y + position.y);
+  await tapSpot();
   await expect(appeared).toBeVisible();
+  await tapSpot();
   await phone.page.clock.runFor(300);
-  await phone.page.mouse.click(x + position.x, y + position.y);
+  await tapSpot();
   await phone.page.clock.resume();
 }
 

@@ -13,6 +13,7 @@ export { useDoubleTapGuard };
 /** Covers a tapped spot for a moment. A double tap would otherwise press whatever appears there next, such as Undo. */
 export function DoubleTapGuard({ children }: PropsWithChildren): ReactNode {
   const frame = useRef<View>(null);
+  const origin = useRef({ x: 0, y: 0 });
   const [spot, setSpot] = useState<{ left: number; top: number }>();
 
   useEffect(() => {
@@ -21,17 +22,21 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactNode {
     return () => clearTimeout(timer);
   }, [spot]);
 
+  // Measured ahead, so that the cover is drawn in the same frame as whatever the tap brings.
+  const findOrigin = (): void =>
+    frame.current?.measure((_left, _top, _width, _height, x, y) => {
+      origin.current = { x, y };
+    });
+
   const guard = (tap?: GestureResponderEvent): void => {
     const { pageX, pageY } = tap?.nativeEvent ?? {};
     // A press from a keyboard or a screen reader has no place.
     if (!pageX || !pageY) return;
-    frame.current?.measure((_x, _y, _width, _height, frameX, frameY) =>
-      setSpot({ left: pageX - frameX, top: pageY - frameY }),
-    );
+    setSpot({ left: pageX - origin.current.x, top: pageY - origin.current.y });
   };
 
   return (
-    <View ref={frame} collapsable={false} style={styles.frame}>
+    <View ref={frame} onLayout={findOrigin} collapsable={false} style={styles.frame}>
       <GuardContext value={guard}>{children}</GuardContext>
       {spot && (
         <View collapsable={false} onStartShouldSetResponder={() => true} style={[styles.cover, spot]} />
