@@ -63,3 +63,7 @@ export function widthInEms(text: string): number {
   for (const glyph of text) width += GLYPH_WIDTHS.find(([group]) => group.test(glyph))?.[1] ?? 1;
   return width;
 }
+
+export function widestWordInEms(text: string): number {
+  return text.split(/[ \n]/).reduce((widest, word) => Math.max(widest, widthInEms(word)), 0);
+}

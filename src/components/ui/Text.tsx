@@ -3,7 +3,13 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { useTheme } from '@/providers/ThemeProvider';
 import type { TextTone } from '@/theme/palettes';
-import { SMALLEST_FITTED_SIZE, type TextVariant, typeStyle, widthInEms } from '@/theme/typography';
+import {
+  SMALLEST_FITTED_SIZE,
+  type TextVariant,
+  typeStyle,
+  widestWordInEms,
+  widthInEms,
+} from '@/theme/typography';
 
 import { useSurface } from './Surface';
 
@@ -56,10 +62,11 @@ export function Text({
 
 /** The size that keeps a phrase on one line or, if that is too small, keeps each of its words whole. */
 function fittedSize(text: string, fontSize: number, lineWidth: number): number {
-  const toFit = (parts: string[]): number =>
-    Math.min(fontSize, lineWidth / Math.max(...parts.map(widthInEms)));
-  const onOneLine = toFit([text]);
-  return onOneLine >= fontSize * MOST_SHRINKAGE ? onOneLine : toFit(text.split(' '));
+  const onOneLine = lineWidth / widthInEms(text);
+  return Math.min(
+    fontSize,
+    onOneLine >= fontSize * MOST_SHRINKAGE ? onOneLine : lineWidth / widestWordInEms(text),
+  );
 }
 
 function withWideWordsShrunk(text: string, fontSize: number, lineWidth: number): ReactNode {

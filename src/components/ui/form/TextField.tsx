@@ -3,7 +3,7 @@ import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'reac
 
 import { type Theme, useStyles, useTheme } from '@/providers/ThemeProvider';
 import { CORNER, SIZE, SPACE } from '@/theme/tokens';
-import { typeStyle, widthInEms } from '@/theme/typography';
+import { typeStyle, widestWordInEms, widthInEms } from '@/theme/typography';
 
 import { Spread } from '../layout/Spread';
 import { Surface, useSurface } from '../Surface';
@@ -65,9 +65,8 @@ export function TextField({
 
   const variant = large ? 'headline' : 'body';
   const room = lineWidth - 2 * BOX_INSET - SPACE.sm - (accessory ? SIZE.target : 0);
-  const maxSize = input.multiline
-    ? undefined
-    : room / widthInEms(prefix + (input.value || input.placeholder || '') + suffix);
+  const shown = prefix + (input.value || input.placeholder || '') + suffix;
+  const maxSize = room / (input.multiline ? widestWordInEms(shown) : widthInEms(shown));
   const affix = (text: string): ReactNode =>
     text !== '' && (
       <Text variant={variant} tone="secondary" maxSize={maxSize} style={styles.affix} aria-hidden>
