@@ -14,9 +14,16 @@ async function openSettings(phone, options = {}) {
 /** Every figure and row on the screens that show records, as a screen reader hears them. */
 async function everyFigure(phone) {
   const screens = [];
-  for (const [tab, heading] of [['Home', '2027'], ['Accounts'], ['Pace'], ['Rate Lab']]) {
+  // Pace and Rate Lab draw their lower parts second, so those tabs wait for a heading there.
+  const headings = {
+    Home: '2027',
+    Accounts: 'Accounts',
+    Pace: 'Monthly totals',
+    'Rate Lab': 'Balance over the years',
+  };
+  for (const [tab, heading] of Object.entries(headings)) {
     await phone.tab(tab);
-    await expect(phone.heading(heading ?? tab)).toBeVisible();
+    await expect(phone.heading(heading)).toBeVisible();
     screens.push(await phone.page.getByRole('main').ariaSnapshot());
   }
   await phone.tab('Settings');
