@@ -39,22 +39,12 @@ const zones = [
 ];
 
 const message = 'Hermes lacks this on at least one platform.';
-const missingOn = (object, properties) => properties.map((property) => ({ object, property, message }));
-const missingInHermes = [
-  { property: 'toSorted', message },
-  { property: 'formatToParts', message },
-  ...missingOn('Object', ['groupBy']),
-  ...missingOn('Map', ['groupBy']),
-  ...missingOn('Intl', [
-    'DisplayNames',
-    'ListFormat',
-    'Locale',
-    'PluralRules',
-    'RelativeTimeFormat',
-    'Segmenter',
-    'supportedValuesOf',
-  ]),
-];
+const missingInHermes = Object.entries(require('./test/missingInHermes')).flatMap(([object, properties]) =>
+  // Lint cannot tell an instance's type, so a method is banned by its name alone.
+  properties.map((property) =>
+    object.endsWith('.prototype') ? { property, message } : { object, property, message },
+  ),
+);
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 

@@ -1,16 +1,5 @@
-// Node has these and Hermes does not, so a phone test that reaches one fails as the phone would.
-delete Array.prototype.toSorted;
-delete Object.groupBy;
-delete Map.groupBy;
-delete Intl.NumberFormat.prototype.formatToParts;
-for (const name of [
-  'DisplayNames',
-  'ListFormat',
-  'Locale',
-  'PluralRules',
-  'RelativeTimeFormat',
-  'Segmenter',
-  'supportedValuesOf',
-]) {
-  delete Intl[name];
+// A phone test that reaches one of these then fails as the phone would.
+for (const [path, names] of Object.entries(require('./missingInHermes'))) {
+  const owner = path.split('.').reduce((object, key) => object[key], globalThis);
+  for (const name of names) delete owner[name];
 }

@@ -13,7 +13,7 @@ let idsMade = 0;
 const newId = (): string => `test-${++idsMade}`;
 
 /** The day's earliest instant anywhere, so that an app started on that day in any zone stamps later. */
-export function momentOn(today: CalendarDate): Moment {
+function momentOn(today: CalendarDate): Moment {
   return { today, now: new Date(`${today}T00:00:00+14:00`).toISOString(), newId };
 }
 
