@@ -18,7 +18,7 @@ export function shiftOffer(ledger: Ledger, today: CalendarDate, by: Money): Mone
 
   // The last money to go was never taken off the base, so the first to come replaces it.
   const startsAfresh = held === 0 || plan.base + by <= 0;
-  const correction = correctedBase(ledger, plan) + by - plan.startOfYearTotal;
-  const base = shiftedBase(plan.base, startsAfresh ? correction : by);
+  const shift = startsAfresh ? correctedBase(ledger, plan) + by - plan.startOfYearTotal : by;
+  const base = shiftedBase(plan.base, shift);
   return base === plan.base || baseProblem(base) ? undefined : base;
 }
